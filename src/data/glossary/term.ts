@@ -1,0 +1,10 @@
+import type { Localized } from '../../domain/language';
+
+export interface GlossaryTerm {
+  id: string;
+  /** Regional names go in brackets after the main one, so that search finds them. */
+  term: Localized;
+  definition: Localized;
+  example: Localized;
+  relatedIds: string[];
+}
