@@ -1,0 +1,123 @@
+import type { GlossaryTerm } from './term';
+
+export const troubleTerms: GlossaryTerm[] = [
+  {
+    id: 'late-payment',
+    term: {
+      es: 'Pago atrasado (atraso, retraso, mora)',
+      en: 'Late payment (missed payment, arrears)',
+    },
+    definition: {
+      es: 'Pago que sigue pendiente después de la fecha límite. Puede generar cargos de inmediato y, cuanto más se prolonga, más probable es que se comunique al buró. Esta app solo pregunta por los últimos 12 meses, pero en un informe real un atraso puede figurar durante años.',
+      en: 'A payment that has not been made by its due date. It can bring fees straight away, and the longer it runs, the more likely it is to be reported. This app asks only about the last 12 months, but a real report can show a late payment for years.',
+    },
+    example: {
+      es: 'Te das cuenta de que una cuota de $120 venció hace 5 días. La pagas hoy, preguntas a la entidad si hay algún recargo y te pones un recordatorio para el mes siguiente.',
+      en: 'You notice that a $120 instalment was due 5 days ago. You pay it today, ask the lender about any fee and set a reminder for next month.',
+    },
+    relatedIds: ['payment-history', 'due-date', 'late-interest', 'default'],
+  },
+  {
+    id: 'default',
+    term: { es: 'Impago (incumplimiento, cartera vencida)', en: 'Default (non-payment)' },
+    definition: {
+      es: 'Situación en la que la entidad ya no ve un simple atraso, sino una deuda incumplida, por lo general tras varios meses sin pagos. A partir de ahí puede reclamar todo el saldo, iniciar la cobranza o ir a juicio. Si llamas pronto tendrás más opciones, y una asesoría gratuita sobre deudas puede ayudarte en cualquier etapa.',
+      en: 'The point at which a lender treats a debt as unpaid and no longer just late, usually after several missed months. It may then claim the whole balance, start collections or go to court. Calling early leaves more options open, and free debt counselling can help at any stage.',
+    },
+    example: {
+      es: 'Pierdes el empleo y se te juntan tres cuotas de $200, en total $600. Llamas a la entidad antes de que reclame todo el préstamo y pides un plan de pagos por escrito.',
+      en: 'After losing your job, you miss three $200 instalments and are $600 behind. You call the lender before it claims the whole loan and ask for a payment plan in writing.',
+    },
+    relatedIds: ['late-payment', 'collections', 'defaulters-list', 'refinancing'],
+  },
+  {
+    id: 'collections',
+    term: { es: 'Cobranza (recobro, gestión de cobro)', en: 'Collections (debt collection)' },
+    definition: {
+      es: 'Gestiones para recuperar una deuda vencida, a cargo de la entidad o de una empresa que cobra en su nombre o le compró la deuda. Antes de pagar, puedes pedir que te demuestren que la deuda es tuya. Muchos países prohíben las amenazas y el acoso al cobrar.',
+      en: 'The steps taken to recover an overdue debt, by the lender or by a company that it hires or sells the debt to. You can ask for proof of the debt before you pay. Many countries forbid threats and harassment by collectors.',
+    },
+    example: {
+      es: 'Una empresa te llama por una deuda de $900 y le pides el detalle por escrito. Cuando confirmas que es correcta, acuerdas 12 pagos de $75 y guardas todos los comprobantes.',
+      en: 'A company calls about a $900 debt, and you ask for the details in writing. Once you know it is right, you agree on 12 payments of $75 and keep every receipt.',
+    },
+    relatedIds: ['default', 'defaulters-list', 'dispute'],
+  },
+  {
+    id: 'refinancing',
+    term: { es: 'Refinanciación (refinanciamiento)', en: 'Refinancing (remortgaging)' },
+    definition: {
+      es: 'Consiste en sustituir una deuda por otra con condiciones distintas. Solo ahorras si los intereses que evitas superan los gastos del cambio. Cuando la cuota baja porque el plazo se alarga, lo habitual es acabar pagando más.',
+      en: 'Replacing a debt with a new one on different terms. It saves money only if the interest you avoid is more than the cost of switching. A smaller instalment that comes from a longer term often costs more in all.',
+    },
+    example: {
+      es: 'Debes $10.000 y te quedan 36 meses. Si pasas del 18\u00a0% al 12\u00a0% nominal anual sin cambiar el plazo, ahorras unos $1.058 de intereses. Al restar $300 de comisiones, el ahorro queda en unos $758.',
+      en: 'You owe $10,000 with 36 months left. Going from a nominal 18% to 12% a year over the same term saves about $1,058 in interest. After $300 in fees, the saving is about $758.',
+    },
+    relatedIds: ['consolidation', 'apr', 'term', 'origination-fee'],
+  },
+  {
+    id: 'consolidation',
+    term: {
+      es: 'Consolidación de deudas (reunificación)',
+      en: 'Consolidation (debt consolidation)',
+    },
+    definition: {
+      es: 'Consiste en juntar varias deudas en un solo préstamo con una única cuota. Simplifica los pagos, pero sigues debiendo lo mismo. Puede salir más caro si el plazo se alarga, si hay comisiones o si las tarjetas que quedaron en cero vuelven a acumular deuda.',
+      en: 'Combining several debts into one loan with a single instalment. It makes payments simpler, but you owe just as much as before. It can cost more if the term is longer, if there are fees or if the cleared cards fill up again.',
+    },
+    example: {
+      es: 'Pagar $5.000 de tarjetas al 30\u00a0% nominal anual en 24 meses cuesta unos $1.710 de intereses. Un solo préstamo al 18\u00a0% y a 60 meses parece más barato, pero sus intereses suman unos $2.618.',
+      en: 'Repaying $5,000 of card debt at a nominal 30% a year over 24 months costs about $1,710 in interest. One loan at 18% over 60 months looks cheaper, but its interest comes to about $2,618.',
+    },
+    relatedIds: ['refinancing', 'term', 'apr', 'debt-avalanche'],
+  },
+  {
+    id: 'bankruptcy',
+    term: {
+      es: 'Quiebra personal (insolvencia, bancarrota)',
+      en: 'Bankruptcy (personal insolvency)',
+    },
+    definition: {
+      es: 'Procedimiento legal para quien no puede pagar sus deudas, que permite reorganizarlas o eliminar una parte. Puede implicar la pérdida de bienes y queda en el informe de crédito durante años. Las reglas varían mucho y no todos los países lo ofrecen, así que busca primero asesoría gratuita, legal o sobre deudas.',
+      en: 'A legal process for people who cannot repay their debts, which can reorganise them or cancel some. It may mean giving up assets, and it stays on a credit report for years. The rules vary widely and not every country offers it, so get free debt or legal advice first.',
+    },
+    example: {
+      es: 'Debes $40.000 y, tras cubrir lo esencial, te quedan $100 al mes. Incluso sin intereses, tardarías más de 33 años en pagar. Un servicio de asesoría puede ayudarte a comparar la quiebra con otras salidas.',
+      en: 'You owe $40,000 and have $100 a month left after essentials. Even with no interest, repaying would take over 33 years. A debt counsellor can help you weigh bankruptcy against other ways out.',
+    },
+    relatedIds: ['default', 'collections', 'credit-report'],
+  },
+  {
+    id: 'debt-avalanche',
+    term: {
+      es: 'Método avalancha (primero la deuda más cara)',
+      en: 'Debt avalanche (highest rate first)',
+    },
+    definition: {
+      es: 'Forma de salir de varias deudas: cumples con el pago exigido en todas y destinas el dinero que sobre a la de tasa más alta. Al liquidarla, sumas lo que pagabas por ella a la siguiente más cara. Por lo general, es el orden con el que menos intereses se pagan.',
+      en: 'A way to repay several debts: keep up the required payment on each and put any spare money towards the one with the highest rate. When that one is gone, its payment moves to the next highest. This order generally costs the least in interest.',
+    },
+    example: {
+      es: 'Debes $2.000 en una tarjeta al 36\u00a0% anual y $500 de un préstamo al 12\u00a0%. Tras los pagos obligatorios te sobran $100, que van a la tarjeta porque su tasa es más alta.',
+      en: 'You owe $2,000 on a card at 36% a year and $500 on a loan at 12%. After the required payments you have $100 spare, and it goes to the card because its rate is higher.',
+    },
+    relatedIds: ['debt-snowball', 'interest-rate', 'minimum-payment', 'prepayment'],
+  },
+  {
+    id: 'debt-snowball',
+    term: {
+      es: 'Método bola de nieve (primero la deuda menor)',
+      en: 'Debt snowball (smallest balance first)',
+    },
+    definition: {
+      es: 'Forma de salir de varias deudas: cumples con el pago exigido en todas y destinas el dinero que sobre a la más pequeña. Al liquidarla, sumas lo que pagabas por ella a la siguiente. Suele costar más intereses que el método avalancha, pero ver resultados pronto anima a seguir.',
+      en: 'A way to repay several debts: keep up the required payment on each and put any spare money towards the smallest. When that one is gone, its payment moves to the next smallest. It usually costs more in interest than the avalanche, but early wins can help you keep going.',
+    },
+    example: {
+      es: 'Debes $500 de un préstamo y $2.000 en una tarjeta. A la cuota de $50 del préstamo le añades los $100 que te sobran, hasta liquidarlo. Así liberas $150 al mes para sumarlos al pago de la tarjeta.',
+      en: 'You owe $500 on a loan and $2,000 on a card. You add a spare $100 to the loan’s $50 instalment until it is paid off. That frees $150 a month to add to your card payment.',
+    },
+    relatedIds: ['debt-avalanche', 'minimum-payment', 'budget'],
+  },
+];
