@@ -1,0 +1,14 @@
+export const defaultCurrencySymbol = '$';
+export const commonCurrencySymbols = ['$', '€', 'S/', 'Bs', '₲', 'Q', '£'];
+export const maxSymbolLength = 5;
+
+export type SymbolProblem = 'symbolRequired' | 'symbolTooLong' | 'symbolLooksNumeric';
+
+// Beside an amount, these would change how the amount reads.
+const numericLooking = /[\d\u0000-\u001f\u200b-\u200f\u202a-\u202e\u2066-\u2069]|^[-−.,]|[-−,]$/;
+
+export function findSymbolProblem(symbol: string): SymbolProblem | null {
+  if (symbol.trim() === '') return 'symbolRequired';
+  if ([...symbol].length > maxSymbolLength) return 'symbolTooLong';
+  return numericLooking.test(symbol) ? 'symbolLooksNumeric' : null;
+}

@@ -1,0 +1,56 @@
+import type { Answers } from './answers';
+import { bandAbove, bandStarts, type Band } from './bands';
+import { scoreWith, type Move } from './moves';
+import { scoreAnswers } from './scoring';
+
+export interface Plan {
+  /** The moves that can be ticked. */
+  moves: Move[];
+  /** The fewest that reach the next band or, where none do, all of them. */
+  ticked: Move[];
+  /** Undefined in the top band. */
+  nextBand: Band | undefined;
+  pointsNeeded: number;
+  /** The score with every move made. */
+  furthest: number;
+  reachable: boolean;
+}
+
+function hasWhatItNeeds(move: Move, set: Move[]): boolean {
+  return !move.after || set.some(({ id }) => id === move.after);
+}
+
+function subsetsOf(moves: Move[]): Move[][] {
+  return moves
+    .reduce<Move[][]>((sets, move) => sets.flatMap((set) => [set, [...set, move]]), [[]])
+    .filter((set) => set.every((move) => hasWhatItNeeds(move, set)));
+}
+
+export function planNextBand(answers: Answers, suggested: Move[]): Plan {
+  const { score, band } = scoreAnswers(answers);
+  const moves = suggested.filter((move) => !move.onHold);
+  const furthest = scoreWith(answers, moves).score;
+  const nextBand = bandAbove(band);
+  if (!nextBand) return { moves, ticked: [], nextBand, pointsNeeded: 0, furthest, reachable: true };
+
+  const goal = bandStarts[nextBand];
+  const [shortest] = subsetsOf(moves)
+    .map((set) => ({ set, score: scoreWith(answers, set).score }))
+    .filter((option) => option.score >= goal)
+    .sort((a, b) => a.set.length - b.set.length || b.score - a.score);
+  return {
+    moves,
+    ticked: shortest?.set ?? moves,
+    nextBand,
+    pointsNeeded: goal - score,
+    furthest,
+    reachable: shortest !== undefined,
+  };
+}
+
+/** Ticking a move ticks the one it waits for; unticking that one unticks both. */
+export function toggleMove(move: Move, ticked: Move[], moves: Move[]): Move[] {
+  return ticked.includes(move)
+    ? ticked.filter((other) => other !== move && other.after !== move.id)
+    : moves.filter((other) => other === move || other.id === move.after || ticked.includes(other));
+}

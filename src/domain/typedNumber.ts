@@ -1,0 +1,85 @@
+import { findBreach, type NumberRule, type RuleBreach } from './fieldRules';
+import type { Language } from './language';
+
+export type NumberProblem = RuleBreach | 'required' | 'notANumber' | 'ambiguous';
+
+export type TypedNumber =
+  | { value: number | null; problem?: undefined }
+  | { problem: 'ambiguous'; ifGrouped: number }
+  | { problem: Exclude<NumberProblem, 'ambiguous'> };
+
+const maxTextLength = 64;
+const decimalMarks: Record<Language, string> = { en: '.', es: ',' };
+
+const currencyCodes =
+  'usd|eur|gbp|cad|mxn|ars|bob|brl|clp|cop|crc|cup|dop|gtq|hnl|nio|pab|pen|pyg|uyu|ves';
+const currencySign = `(?:us|u|mx|rd|ar|col|r|c)?\\$u?|[€£¥₡₱₲₹]|(?:s/|b/|bs|gs|q)\\.?|${currencyCodes}`;
+
+const groupedDigits = /^[1-9]\d{0,2}([., '])\d{3}(?:\1\d{3})*$/;
+const negativeNumber = /^-|-$|^\(.*\)$/;
+
+/** Undoes what keyboards and pasting add. Not NFKC, which would read "10²" as 102. */
+function tidy(text: string): string {
+  return text
+    .replace(/[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g, '')
+    .replace(/[\uff01-\uff5e]/g, (wide) => String.fromCharCode(wide.charCodeAt(0) - 0xfee0))
+    .replace(/[\u2019\u00b4]/g, "'")
+    .replace(/[\u2212\u2013]/g, '-')
+    .trim()
+    .replace(/[ \u00a0\u2007\u2009\u202f]+/g, ' ');
+}
+
+function withoutCurrency(text: string, ownSymbol: string): string {
+  const escaped = tidy(ownSymbol).replace(/[^\w ]/g, '\\$&');
+  // After letters, a dot closes the abbreviation: "Rs.50" is 50, while "$.50" is 0.5.
+  const own = /[a-z/]$/i.test(ownSymbol) ? `${escaped}\\.?` : escaped;
+  const sign = own === '' ? currencySign : `${own}|${currencySign}`;
+  return text
+    .replace(new RegExp(`^([-(]?) ?(?:${sign}) ?(?=[-\\d.,])`, 'i'), '$1')
+    .replace(new RegExp(` ?(?:${sign})(\\)?)$`, 'i'), '$1')
+    .replace(/(\d)[.,]-$/, '$1'); // "3.000.-" is a round amount in the Southern Cone.
+}
+
+function withoutUnit(text: string, rule: NumberRule, ownSymbol: string): string {
+  if (rule.kind === 'money') return withoutCurrency(text, ownSymbol);
+  return rule.kind === 'percent' ? text.replace(/^% ?| ?%$/, '') : text;
+}
+
+function readDigits(text: string, rule: NumberRule, language: Language): TypedNumber {
+  const mayGroup = rule.kind === 'money';
+  const ungrouped = (digits: string) => digits.replace(/\D/g, '');
+
+  if (mayGroup && groupedDigits.test(text)) {
+    const value = Number(ungrouped(text));
+    const separators = text.replace(/\d/g, '');
+    return separators === decimalMarks[language]
+      ? { problem: 'ambiguous', ifGrouped: value }
+      : { value };
+  }
+
+  const [, whole = text, mark, decimals = ''] = /^(.*)([.,])(\d*)$/.exec(text) ?? [];
+  const wellFormed =
+    /^\d*$/.test(whole) || (mayGroup && (groupedDigits.exec(whole)?.[1] ?? mark) !== mark);
+  if (!wellFormed || whole + decimals === '') return { problem: 'notANumber' };
+  if (decimals.length > 2) return { problem: rule.whole ? 'notWhole' : 'tooManyDecimals' };
+  return { value: Number(`${ungrouped(whole)}.${decimals}`) };
+}
+
+/** Reads a number as people type or paste it, or names why it cannot. It never guesses. */
+export function readTypedNumber(
+  typed: string,
+  rule: NumberRule,
+  language: Language,
+  ownSymbol = '',
+): TypedNumber {
+  if (typed.length > maxTextLength) return { problem: 'notANumber' };
+  const text = tidy(typed);
+  if (text === '') return rule.optional ? { value: null } : { problem: 'required' };
+
+  const bare = withoutUnit(text, rule, ownSymbol);
+  if (negativeNumber.test(bare) && /\d/.test(bare)) return { problem: 'negative' };
+
+  const read = readDigits(bare, rule, language);
+  const breach = !read.problem && read.value !== null && findBreach(read.value, rule);
+  return breach ? { problem: breach } : read;
+}
