@@ -1,0 +1,84 @@
+import { createStore } from 'zustand';
+
+import type { Answers } from '../domain/answers';
+import type { Assessment } from '../domain/assessment';
+import type { Language } from '../domain/language';
+import { scoreAnswers } from '../domain/scoring';
+import {
+  addAssessment,
+  advanceDraft,
+  changeSettings,
+  putDraft,
+  removeRecord,
+  type DraftProgress,
+} from './changes';
+import { emptyData } from './document';
+import { createPersistence } from './persistence';
+import type { StoreState } from './state';
+import type { Storage } from './storage';
+
+interface Surroundings {
+  storage: Storage;
+  deviceLanguage: Language;
+  newId: () => string;
+}
+
+export function createAppStore({ storage, deviceLanguage, newId }: Surroundings) {
+  const state = createStore<StoreState>(() => ({
+    phase: 'loading',
+    data: emptyData(deviceLanguage),
+    losses: [],
+    failedDeletion: null,
+    failedSaves: 0,
+    draftRevision: 0,
+  }));
+  const { change, load, save, deleteEverything } = createPersistence(storage, state);
+  const data = () => state.getState().data;
+
+  const actions = {
+    load,
+    save,
+    deleteEverything,
+    acceptDisclaimer: () => change(changeSettings({ disclaimerAccepted: true })),
+    setLanguage: (language: Language) => change(changeSettings({ language })),
+    saveDraft: (progress: DraftProgress) => change(advanceDraft(progress)),
+    deleteRecord: (id: string) => change(removeRecord(id), { deletes: true }),
+    dismissLosses: () => state.setState({ losses: [] }),
+    dismissFailedDeletion: () => state.setState({ failedDeletion: null }),
+
+    /** Replaces any draft with a blank one, or with a copy of `retaken`'s answers. */
+    startDraft(retaken?: Assessment) {
+      const draft = putDraft({
+        id: newId(),
+        status: 'draft',
+        createdAt: new Date().toISOString(),
+        completedAt: null,
+        currentStep: 1,
+        currencySymbol: (retaken ?? data().settings).currencySymbol,
+        answers: retaken?.answers ?? {},
+      });
+      change(draft, { deletes: data().draft !== null });
+    },
+
+    /** The assessment takes the draft's id, so a second call adds nothing. */
+    completeDraft(id: string, answers: Answers, currencySymbol: string) {
+      const { draft } = data();
+      if (draft?.id !== id) return;
+      change(
+        addAssessment({
+          ...draft,
+          status: 'completed',
+          completedAt: new Date().toISOString(),
+          currentStep: 5,
+          currencySymbol,
+          answers,
+          result: scoreAnswers(answers),
+        }),
+      );
+    },
+  };
+
+  return { state, actions };
+}
+
+export type AppStore = ReturnType<typeof createAppStore>;

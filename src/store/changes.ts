@@ -1,0 +1,45 @@
+import type { Assessment, Draft } from '../domain/assessment';
+import type { Settings, UserData } from './document';
+
+/** Pure and repeatable, so that an unsaved change can be made again on another tab's data. */
+export type Change = (data: UserData) => UserData;
+
+export type DraftProgress = Pick<Draft, 'id' | 'currentStep' | 'currencySymbol' | 'answers'>;
+
+export function changeSettings(changed: Partial<Settings>): Change {
+  return (data) => ({ ...data, settings: { ...data.settings, ...changed } });
+}
+
+export function putDraft(draft: Draft): Change {
+  return (data) => ({ ...data, draft });
+}
+
+/** A draft that was completed or discarded meanwhile does not come back. */
+export function advanceDraft(progress: DraftProgress): Change {
+  return (data) => {
+    if (data.draft?.id !== progress.id) return data;
+    const draft = { ...data.draft, ...progress };
+    if (JSON.stringify(draft) === JSON.stringify(data.draft)) return data;
+    return changeSettings({ currencySymbol: draft.currencySymbol })({ ...data, draft });
+  };
+}
+
+export function addAssessment(assessment: Assessment): Change {
+  return (data) => {
+    if (data.assessments.some(({ id }) => id === assessment.id)) return data;
+    return {
+      settings: { ...data.settings, currencySymbol: assessment.currencySymbol },
+      assessments: [...data.assessments, assessment],
+      draft: data.draft?.id === assessment.id ? null : data.draft,
+    };
+  };
+}
+
+/** Removes the assessment or the draft with this id. */
+export function removeRecord(id: string): Change {
+  return (data) => ({
+    ...data,
+    assessments: data.assessments.filter((assessment) => assessment.id !== id),
+    draft: data.draft?.id === id ? null : data.draft,
+  });
+}

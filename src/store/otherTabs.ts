@@ -1,0 +1,2 @@
+/** A phone runs one copy of the app, so nothing else writes. See the web twin. */
+export function onOutsideWrite(_listener: () => void): void {}

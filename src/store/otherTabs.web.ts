@@ -1,0 +1,11 @@
+import { storageKey } from './storage';
+
+export function onOutsideWrite(listener: () => void): void {
+  window.addEventListener('storage', ({ key }) => {
+    if (key === storageKey || key === null) listener();
+  });
+  // A page brought back from the back-forward cache has missed those events.
+  window.addEventListener('pageshow', ({ persisted }) => {
+    if (persisted) listener();
+  });
+}

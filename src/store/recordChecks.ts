@@ -1,0 +1,80 @@
+import { answerNames, steps } from '../domain/answers';
+import type { Assessment, Draft } from '../domain/assessment';
+import { bands, maxScore, minScore } from '../domain/bands';
+import { findSymbolProblem } from '../domain/currency';
+import { dimensions } from '../domain/dimensions';
+import { areComplete, isValidAnswer } from '../domain/fieldRules';
+
+type Unchecked = Record<string, unknown>;
+
+export function isObject(value: unknown): value is Unchecked {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+export function isOneOf<Option>(options: readonly Option[], value: unknown): value is Option {
+  return options.includes(value as Option);
+}
+
+export function isSymbol(value: unknown): value is string {
+  return typeof value === 'string' && findSymbolProblem(value) === null;
+}
+
+function isWithin(value: unknown, low: number, high: number): boolean {
+  return typeof value === 'number' && value >= low && value <= high;
+}
+
+function isWholeWithin(value: unknown, low: number, high: number): boolean {
+  return Number.isInteger(value) && isWithin(value, low, high);
+}
+
+function isTimestamp(value: unknown): boolean {
+  return typeof value === 'string' && /^\d{4}-/.test(value) && !Number.isNaN(Date.parse(value));
+}
+
+function hasSoundBase(record: Unchecked): boolean {
+  return (
+    typeof record.id === 'string' &&
+    record.id !== '' &&
+    isTimestamp(record.createdAt) &&
+    isOneOf(steps, record.currentStep) &&
+    isSymbol(record.currencySymbol)
+  );
+}
+
+/** Shape and range only: another formula's result need not agree with today's. */
+function isResult(result: unknown): boolean {
+  return (
+    isObject(result) &&
+    dimensions.every((dimension) => isWholeWithin(result[dimension], 0, 100)) &&
+    isWithin(result.weighted, 0, 100) &&
+    isWholeWithin(result.score, minScore, maxScore) &&
+    isOneOf(bands, result.band) &&
+    Array.isArray(result.recommendationIds) &&
+    result.recommendationIds.every((id) => typeof id === 'string') &&
+    Number.isInteger(result.formulaVersion)
+  );
+}
+
+export function isAssessment(record: unknown): record is Assessment {
+  return (
+    isObject(record) &&
+    hasSoundBase(record) &&
+    record.status === 'completed' &&
+    isTimestamp(record.completedAt) &&
+    isObject(record.answers) &&
+    areComplete(record.answers) &&
+    isResult(record.result)
+  );
+}
+
+export function isDraft(record: unknown): record is Draft {
+  if (!isObject(record)) return false;
+  const { answers } = record;
+  return (
+    hasSoundBase(record) &&
+    record.status === 'draft' &&
+    record.completedAt === null &&
+    isObject(answers) &&
+    answerNames.every((name) => answers[name] === undefined || isValidAnswer(name, answers[name]))
+  );
+}
