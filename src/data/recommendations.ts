@@ -1,0 +1,270 @@
+import type { Dimension } from '../domain/dimensions';
+import type { Localized } from '../domain/language';
+import type { RecommendationId } from '../domain/recommendations';
+
+export interface Recommendation {
+  id: RecommendationId;
+  /** Null on the general card. */
+  dimension: Dimension | null;
+  severity: 'low' | 'high';
+  title: Localized;
+  body: Localized;
+  actions: Localized<string[]>;
+}
+
+// Each card must be true for anyone who can get it. What depends on the person is in i18n's causes.
+export const recommendations: Recommendation[] = [
+  {
+    id: 'incomeCapacity-high',
+    dimension: 'incomeCapacity',
+    severity: 'high',
+    title: { en: 'Make room in your month', es: 'Dale aire a tu mes' },
+    body: {
+      en: 'When little or nothing is left over, one surprise can turn into debt. Room comes from both sides: a bill that gets smaller, or income that you have not claimed yet.',
+      es: 'Cuando sobra poco o nada, un imprevisto puede convertirse en deuda. El margen se gana por los dos lados: con una factura más baja o con un ingreso que aún no has solicitado.',
+    },
+    actions: {
+      en: [
+        'Write down everything that you spend for one month.',
+        'Pay for housing, food and health before anything else.',
+        'Check which benefits or reduced tariffs you qualify for.',
+        'Stay away from payday loans: they make the next month harder.',
+      ],
+      es: [
+        'Anota todo lo que gastas durante un mes.',
+        'Paga vivienda, comida y salud antes que lo demás.',
+        'Averigua a qué ayudas o tarifas reducidas tienes derecho.',
+        'Evita los préstamos rápidos: complican el mes siguiente.',
+      ],
+    },
+  },
+  {
+    id: 'incomeCapacity-low',
+    dimension: 'incomeCapacity',
+    severity: 'low',
+    title: { en: 'Widen your margin', es: 'Amplía tu margen' },
+    body: {
+      en: 'Your month ends with money left, but not much. A small cut to a bill that comes every month does more than a large effort made once.',
+      es: 'Terminas el mes con dinero, pero no mucho. Un pequeño recorte en una factura que llega todos los meses rinde más que un gran esfuerzo puntual.',
+    },
+    actions: {
+      en: [
+        'Review your phone, energy and insurance bills once a year.',
+        'Cancel any recurring charge that you no longer use.',
+        'When your income rises, keep your spending where it was.',
+      ],
+      es: [
+        'Revisa una vez al año tus tarifas de teléfono, energía y seguros.',
+        'Cancela los cobros periódicos de lo que ya no usas.',
+        'Cuando suba tu ingreso, mantén tus gastos como estaban.',
+      ],
+    },
+  },
+  {
+    id: 'debtRisk-high',
+    dimension: 'debtRisk',
+    severity: 'high',
+    title: { en: 'Lighten the load', es: 'Aligera la carga' },
+    body: {
+      en: 'Credit is claiming a large part of what you have. First stop it from growing. Then, whenever there is money to spare, send it where the interest is highest.',
+      es: 'El crédito ocupa buena parte de tus recursos. Primero, evita que crezca. Después, cuando te sobre dinero, destínalo a lo que cobre más intereses.',
+    },
+    actions: {
+      en: [
+        'Take on no new credit for now.',
+        'List each payment with its rate and due date.',
+        'If a payment is in doubt, call the lender before it is due.',
+        'Be wary of an offer that lowers a payment by adding years: it usually costs more.',
+      ],
+      es: [
+        'No pidas más crédito por ahora.',
+        'Anota cada pago con su tasa y su vencimiento.',
+        'Si dudas de poder pagar una cuota, llama a la entidad antes de que venza.',
+        'Desconfía de las ofertas que bajan la cuota a cambio de más años: suelen salir más caras.',
+      ],
+    },
+  },
+  {
+    id: 'debtRisk-low',
+    dimension: 'debtRisk',
+    severity: 'low',
+    title: { en: 'Keep credit light', es: 'Mantén el crédito a raya' },
+    body: {
+      en: 'This dimension looks at how much of an income is promised to lenders, and at how much of any credit limit is in use. The less of each, the more freedom there is when plans change.',
+      es: 'Esta dimensión mira qué parte del ingreso está comprometida con entidades y qué parte de los límites de crédito está en uso. Cuanto menores sean, más libertad hay si cambian los planes.',
+    },
+    actions: {
+      en: [
+        'Before any new credit, check that all payments together would stay under about 35% of your income.',
+        'Compare offers by their yearly cost with fees (APR), not by the monthly payment.',
+        'Never open credit or raise a limit just for the points.',
+      ],
+      es: [
+        'Antes de pedir un crédito, comprueba que todos los pagos juntos no pasarían de un 35\u00a0% de tu ingreso.',
+        'Compara las ofertas por su costo anual con comisiones (TAE, CAT), no por la cuota.',
+        'No pidas crédito ni subas un límite solo por los puntos.',
+      ],
+    },
+  },
+  {
+    id: 'jobStability-high',
+    dimension: 'jobStability',
+    severity: 'high',
+    title: { en: 'Plan for uneven income', es: 'Prepárate para un ingreso irregular' },
+    body: {
+      en: 'When income is not assured, fixed commitments weigh more. This is a stage, and only a tenth of the estimate, so let your plans lead and the points follow.',
+      es: 'Cuando el ingreso no está asegurado, los compromisos fijos pesan más. Es una etapa y solo vale una décima parte de la estimación: tus planes van antes que los puntos.',
+    },
+    actions: {
+      en: [
+        'Build your budget on your leanest month.',
+        'Keep proof of everything that you receive.',
+        'Put off long commitments until your income is steadier.',
+      ],
+      es: [
+        'Haz tu presupuesto con tu mes de menor ingreso.',
+        'Guarda comprobantes de todo lo que recibes.',
+        'Aplaza los compromisos largos hasta que tu ingreso sea más estable.',
+      ],
+    },
+  },
+  {
+    id: 'jobStability-low',
+    dimension: 'jobStability',
+    severity: 'low',
+    title: { en: 'Show that your income is steady', es: 'Demuestra que tu ingreso es estable' },
+    body: {
+      en: 'Lenders trust income that they can see arriving month after month. Good records do much of that work, and no life decision is worth making for these points.',
+      es: 'Las entidades confían en un ingreso que ven llegar mes tras mes. Tener los papeles en orden ayuda mucho, y ninguna decisión de vida merece tomarse por estos puntos.',
+    },
+    actions: {
+      en: [
+        'Have your income paid into an account in your name.',
+        'Keep the last 12 months of statements in one place.',
+        'Retake this assessment when your situation changes.',
+      ],
+      es: [
+        'Recibe tu ingreso en una cuenta a tu nombre.',
+        'Guarda en un solo lugar los comprobantes de los últimos 12 meses.',
+        'Repite esta evaluación cuando cambie tu situación.',
+      ],
+    },
+  },
+  {
+    id: 'creditHistory-high',
+    dimension: 'creditHistory',
+    severity: 'high',
+    title: { en: 'Build a record, month by month', es: 'Construye tu historial mes a mes' },
+    body: {
+      en: 'History weighs most in this estimate, and it is built in one way: bills in your name, paid on time. Small amounts count, and there is no need to pay interest for it.',
+      es: 'El historial es lo que más pesa en esta estimación, y solo se construye de una forma: con cuentas a tu nombre pagadas a tiempo. Los montos pequeños cuentan y no hace falta pagar intereses.',
+    },
+    actions: {
+      en: [
+        'Ask a credit bureau for your report, and dispute anything that is wrong.',
+        'Put every due date in your calendar.',
+        'Use credit only for what you could pay in full that month.',
+        'Do not pay anyone who promises to fix or create a history.',
+      ],
+      es: [
+        'Pide tu informe a un buró y reclama cualquier error.',
+        'Anota todos los vencimientos en tu calendario.',
+        'Usa crédito solo para lo que podrías pagar completo ese mismo mes.',
+        'No pagues a quien prometa limpiar o crear un historial.',
+      ],
+    },
+  },
+  {
+    id: 'creditHistory-low',
+    dimension: 'creditHistory',
+    severity: 'low',
+    title: { en: 'Let your record grow', es: 'Deja que tu historial crezca' },
+    body: {
+      en: 'Each month paid on time adds to your history, and no shortcut does the same. The aim is to make paying on time something that you do not have to remember.',
+      es: 'Cada mes pagado a tiempo suma a tu historial, y no hay atajo que lo iguale. La meta es que pagar a tiempo no dependa de tu memoria.',
+    },
+    actions: {
+      en: [
+        'Automate each payment, or set a reminder a few days before it.',
+        'Read your credit report once a year, and dispute any error.',
+        'Apply for credit only when you need it.',
+      ],
+      es: [
+        'Automatiza cada pago o pon un recordatorio unos días antes.',
+        'Lee tu informe de crédito una vez al año y reclama cualquier error.',
+        'Solicita crédito solo cuando lo necesites.',
+      ],
+    },
+  },
+  {
+    id: 'assetCoverage-high',
+    dimension: 'assetCoverage',
+    severity: 'high',
+    title: { en: 'Build your backing', es: 'Construye tu respaldo' },
+    body: {
+      en: 'What you own covers a small part of what you owe. The gap closes from both ends, as savings grow and as debt falls. An emergency fund of three to six months of essentials matters more than covering it all.',
+      es: 'Lo que tienes cubre una parte pequeña de lo que debes. La distancia se acorta cuando crece el ahorro y cuando baja la deuda. Un fondo de emergencia de tres a seis meses de gastos esenciales importa más que cubrirla toda.',
+    },
+    actions: {
+      en: [
+        'Keep emergency money apart from everyday money.',
+        'Decide in advance what you would do with a refund or a bonus.',
+        'Never borrow to hold cash, or sell something cheap, for these points.',
+      ],
+      es: [
+        'Separa el dinero para emergencias del dinero del día a día.',
+        'Decide de antemano qué harías con una devolución o un ingreso extra.',
+        'No pidas prestado para tener efectivo ni malvendas nada por estos puntos.',
+      ],
+    },
+  },
+  {
+    id: 'assetCoverage-low',
+    dimension: 'assetCoverage',
+    severity: 'low',
+    title: { en: 'Strengthen your backing', es: 'Refuerza tu respaldo' },
+    body: {
+      en: 'What you own covers a fair part of what you owe. Once an emergency fund holds three to six months of essentials, any spare money usually does most good on the dearest debt.',
+      es: 'Lo que tienes cubre buena parte de lo que debes. Cuando el fondo de emergencia llega a entre tres y seis meses de gastos esenciales, lo que sobre suele rendir más en la deuda más cara.',
+    },
+    actions: {
+      en: [
+        'Keep your emergency fund where you can reach it in days.',
+        'Ask whether repaying early has a fee before you do it.',
+        'Once a year, update what your assets would really sell for.',
+      ],
+      es: [
+        'Ten tu fondo de emergencia donde puedas usarlo en pocos días.',
+        'Antes de adelantar pagos, pregunta si cobran comisión.',
+        'Actualiza una vez al año el precio real de venta de tus bienes.',
+      ],
+    },
+  },
+  {
+    id: 'maintain',
+    dimension: null,
+    severity: 'low',
+    title: { en: 'Keep it that way', es: 'Sigue así' },
+    body: {
+      en: 'No dimension is weak. From here, good credit health is mostly routine: paying on time, borrowing little and keeping a cushion.',
+      es: 'No tienes ninguna dimensión débil. A partir de aquí, la salud crediticia es sobre todo rutina: pagar a tiempo, endeudarse poco y mantener un colchón.',
+    },
+    actions: {
+      en: [
+        'Read your credit report once a year.',
+        'Keep three to six months of essentials within reach.',
+        'Try the numbers here before you take on a loan.',
+      ],
+      es: [
+        'Lee tu informe de crédito una vez al año.',
+        'Ten disponibles de tres a seis meses de gastos esenciales.',
+        'Prueba aquí las cifras antes de pedir un préstamo.',
+      ],
+    },
+  },
+];
+
+/** An id that this version does not know, from another formula's result, has no card. */
+export function findRecommendations(ids: string[]): Recommendation[] {
+  return [...new Set(ids)].flatMap((id) => recommendations.filter((card) => card.id === id));
+}

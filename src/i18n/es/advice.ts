@@ -1,0 +1,208 @@
+import type { advice as english } from '../en/advice';
+
+export const advice: typeof english = {
+  advice: {
+    general: 'Las cinco dimensiones',
+    thisWeek: 'Esta semana',
+    more: 'Estrategia y acciones',
+    weekWithNoSpare:
+      'Si no te sobra nada, el presupuesto va antes que el ahorro. Anota tus gastos esenciales y busca uno que puedas bajar.',
+  },
+  move: {
+    trimExpenses: 'Gasta {{amount}} menos al mes',
+    lowerCardUse: 'Paga tus tarjetas hasta bajar al {{cardUse}}',
+    lowerCardUseWithoutDebt: 'Limita el uso de tus tarjetas al {{cardUse}}',
+    payOnTime: 'Paga a tiempo durante 12 meses',
+    lengthenHistory: 'Mantén tu historial limpio un año más',
+    startHistory: 'Construye tu primer año de historial, sin atrasos',
+    save: 'Ahorra {{amount}} al mes durante seis meses',
+    repayDebt: 'Abona {{amount}} extra al mes a tu deuda durante seis meses',
+    clearDebt: 'Liquida en seis meses los {{amount}} que debes',
+    drawPension: 'Deja que pase un año más de pensión',
+    afterTrimming: 'Después de gastar menos',
+    onHold: 'Para más adelante, cuando te sobre algo cada mes',
+    noPointsYet: 'Aún no suma puntos, pero va primero',
+  },
+  caution: {
+    deficitWithDebt:
+      'Cada mes gastas {{shortfall}} más de lo que recibes. Cubre primero lo esencial, llama a tus acreedores antes de atrasarte y busca asesoría gratuita sobre deudas.',
+    deficitWithoutDebt:
+      'Cada mes gastas {{shortfall}} más de lo que recibes. Cubre primero lo esencial, avisa pronto si no puedes pagar una factura y busca asesoría financiera gratuita.',
+    heavyPayments:
+      'Los pagos de deudas se llevan el {{paymentsPct}} de tu ingreso. Las entidades suelen buscar menos del 35–40\u00a0%.',
+    latePayments:
+      'Tuviste {{latePayments}} en los últimos 12 meses. Un atraso puede figurar durante años en un informe real.',
+    cardNearLimit: 'Usas el {{cardUse}} del límite de tus tarjetas: te queda poco o ningún margen.',
+    thinSavings: 'Tus ahorros cubren menos de un mes de gastos esenciales.',
+  },
+  cause: {
+    essentialsExceedIncome: {
+      opening: 'Lo esencial te cuesta {{expenses}} al mes, más que tu ingreso de {{income}}.',
+      week: 'Prioriza vivienda, comida y salud. Avisa pronto si no puedes pagar una factura y pregunta en una asesoría gratuita qué ayudas podrías pedir.',
+    },
+    paymentsCauseDeficit: {
+      opening:
+        'Tu ingreso cubre lo esencial, pero al pagar {{payments}} de deudas te faltan {{shortfall}} cada mes.',
+      week: 'Asegura lo esencial, llama a tus acreedores antes de atrasarte y pide cita en una asesoría gratuita sobre deudas.',
+    },
+    breakingEven: {
+      opening:
+        'Todo tu ingreso de {{income}} ya tiene destino, así que no alcanzaría para un imprevisto.',
+      week: 'Revisa las facturas del mes pasado y busca una que puedas bajar.',
+    },
+    thinFromExpenses: {
+      opening:
+        'Lo esencial se lleva el {{expensesPct}} de tu ingreso y terminas el mes con {{spare}}.',
+      week: 'Compara precios para tus dos facturas más altas y pide una tarifa mejor en una.',
+    },
+    thinFromPayments: {
+      opening:
+        'Los pagos de deudas se llevan el {{paymentsPct}} de tu ingreso y terminas el mes con {{spare}}.',
+      week: 'Anota cuándo termina cada deuda. Al terminar, su cuota queda libre, siempre que no la reemplaces con otra.',
+    },
+    paymentsHalfOfIncome: {
+      opening:
+        'Pagas {{payments}} al mes en deudas, el {{paymentsPct}} de tu ingreso. Dedicarles la mitad o más es difícil de sostener para cualquiera.',
+      week: 'Pide cita en una asesoría gratuita sobre deudas y habla con tus acreedores antes de atrasarte.',
+    },
+    noCardNoPayments: {
+      opening:
+        'No tienes tarjeta ni pagos de deudas, y esa es una posición segura. Esta cifra es {{score}} solo porque la fórmula cuenta el uso de tarjetas en blanco como un 70\u00a0%.',
+      week: 'Aquí no hay nada que corregir, y no hace falta sacar una tarjeta por los puntos. Comprueba que en tu informe de crédito no haya cuentas que no reconozcas.',
+    },
+    noCard: {
+      opening:
+        'Tus pagos son el {{paymentsPct}} de tu ingreso, dentro de lo recomendado. No tienes tarjeta, y la fórmula lo cuenta como un uso del 70\u00a0%, lo que baja esta cifra.',
+      week: 'Anota la tasa y la fecha final de cada deuda. No hace falta sacar una tarjeta por los puntos.',
+    },
+    noCardHeavyPayments: {
+      opening:
+        'Tus pagos son el {{paymentsPct}} de tu ingreso, y las entidades suelen buscar menos del 35–40\u00a0%. Además, la fórmula cuenta no tener tarjeta como un uso del 70\u00a0%.',
+      week: 'Anota cada deuda con su tasa y su fecha final, y espera antes de asumir otra.',
+    },
+    cardAtLimit: {
+      opening:
+        'Usas el {{cardUse}} del límite de tus tarjetas. En el límite o cerca de él, los intereses crecen rápido y no queda margen para imprevistos.',
+      week: 'Deja las tarjetas en casa y quítalas de tus apps, para que ninguna compra nueva aumente el saldo.',
+    },
+    paymentsOnly: {
+      opening:
+        'Tu uso de tarjetas, del {{cardUse}}, está dentro de lo recomendado. Tus pagos son el {{paymentsPct}} de tu ingreso, y esta cifra sube cuando esa parte baja.',
+      week: 'Anota cada deuda con su tasa y su fecha final, y espera antes de asumir otra.',
+    },
+    paymentsAndCardUse: {
+      opening:
+        'Tus pagos son el {{paymentsPct}} de tu ingreso y usas el {{cardUse}} del límite de tus tarjetas. Las dos cosas bajan esta cifra.',
+      week: 'Haz una pausa en las compras con tarjeta y ordena tus deudas de mayor a menor tasa.',
+    },
+    cardUseOnly: {
+      opening:
+        'Usas el {{cardUse}} del límite de tus tarjetas, y lo recomendado es el 30\u00a0% o menos. Cancelar una tarjeta ya pagada sube ese porcentaje, pero aun así puede convenirte.',
+      week: 'Activa una alerta de saldo al 30\u00a0% de cada límite. No hace falta arrastrar saldo para crear historial.',
+    },
+    unemployed: {
+      opening:
+        'Como ahora no tienes empleo, la fórmula da 0 a esta dimensión. Habla de tu presente, no de tus posibilidades.',
+      week: 'Averigua qué ayudas puedes pedir e inscríbete en un servicio público y gratuito de empleo.',
+    },
+    student: {
+      opening:
+        'Llevas {{tenure}} en tus estudios. La fórmula parte de una base baja porque en esta etapa es normal no tener aún un ingreso estable.',
+      week: 'Reúne comprobantes de cualquier beca, ayuda o trabajo parcial. Tus estudios importan más que los puntos.',
+    },
+    temporary: {
+      opening:
+        'Llevas {{tenure}} en un empleo temporal, que la fórmula considera menos estable. Un empleo mejor pone los meses a cero, y aun así vale la pena.',
+      week: 'Pregunta qué pasará cuando termine tu contrato, y guarda juntos tus contratos y recibos de sueldo.',
+    },
+    self_employed: {
+      opening:
+        'Llevas {{tenure}} trabajando por tu cuenta. La fórmula parte de más abajo cuando el ingreso puede variar, por bien que vaya el negocio.',
+      week: 'Reúne tus declaraciones de impuestos y un año de movimientos bancarios: con eso demuestras tu ingreso.',
+    },
+    permanent: {
+      opening:
+        'Tu empleo es fijo, pero aún reciente: llevas {{tenure}}. Esta cifra sube sola. Un empleo mejor pondría los meses a cero, y aun así valdría la pena.',
+      week: 'Guarda juntos tu contrato y tus últimos recibos de sueldo, por si te los piden.',
+    },
+    retired: {
+      opening:
+        'Una pensión es un ingreso estable. Llevas {{tenure}} cobrando la tuya, y esta cifra sube sola cada mes.',
+      week: 'Descarga el último comprobante de tu pensión: con él demuestras tu ingreso.',
+    },
+    noHistory: {
+      opening:
+        'Aún no tienes historial crediticio, así que la fórmula fija esta cifra en 20. Es una página en blanco, no una mala nota.',
+      week: 'Pide tu informe a un buró para ver si ya cuenta alguna factura a tu nombre. No hay prisa por pedir crédito.',
+    },
+    noHistoryYetWithCredit: {
+      opening:
+        'Indicaste que no tienes historial crediticio, así que la fórmula fija esta cifra en 20. Puede que el crédito que ya usas lo esté creando.',
+      week: 'Pide tu informe a un buró. Si aparece alguna cuenta, repite esta evaluación con ese dato.',
+    },
+    cleanButShort: {
+      opening:
+        'No tienes atrasos. Tu historial solo es corto, de {{historyLength}}, y eso lo arregla el tiempo.',
+      week: 'Activa un recordatorio o un pago automático para cada vencimiento, y así seguirá limpio.',
+    },
+    oneLate: {
+      opening:
+        'Tuviste un pago atrasado en los últimos 12 meses, en un historial de {{historyLength}}. Le resta 15 a esta cifra hasta que cumpla un año.',
+      week: 'Comprueba que esa cuenta esté al día y pon un recordatorio para cada vencimiento.',
+    },
+    severalLate: {
+      opening:
+        'Tuviste {{latePayments}} en los últimos 12 meses, y cada uno le resta 15 a esta cifra. A las entidades les preocupa más un hábito que un descuido.',
+      week: 'Pide que tus pagos venzan justo después de que cobres y pon un recordatorio para cada uno.',
+    },
+    fourOrMoreLate: {
+      opening:
+        'Tuviste {{latePayments}} en los últimos 12 meses. La fórmula deja de contar en cuatro, pero las entidades no.',
+      week: 'Llama a cada entidad para acordar un plan que puedas cumplir. Una asesoría gratuita sobre deudas puede ayudarte a prepararlo.',
+    },
+    goodCushionLargeDebt: {
+      opening:
+        'Tus ahorros de {{savings}} pagarían {{cushion}} de gastos esenciales: es un buen colchón. Esta cifra es más baja solo porque tu deuda, de {{debt}}, es mayor.',
+      week: 'Conserva el colchón. Averigua qué deuda tiene la tasa más alta y si cobran por pagarla antes.',
+    },
+    mortgageSizedDebt: {
+      opening:
+        'Tu deuda de {{debt}} tiene el tamaño de una hipoteca, y tus ahorros más la mitad de tus otros bienes cubren el {{coverage}}. Con una deuda así, esta cifra se mueve despacio.',
+      week: 'Si la respalda una vivienda, comprueba que la incluiste en otros bienes. Tu meta es un colchón para lo esencial, no cubrir toda la deuda.',
+    },
+    tinyDebt: {
+      opening:
+        'Solo debes {{debt}}, no más de un mes de ingreso. Con {{savings}} de ahorro, hasta una deuda pequeña baja esta cifra.',
+      week: 'Pregunta el monto exacto para liquidarla y ponte una fecha como meta.',
+    },
+    assetsNotCash: {
+      opening:
+        'Tus ahorros y la mitad de tus otros bienes cubren el {{coverage}} de lo que debes. La mayor parte de lo que tienes, {{otherAssets}}, no es dinero disponible, y por eso cuenta la mitad.',
+      week: 'No hace falta vender nada. Programa una transferencia a tus ahorros para el día en que cobras.',
+    },
+    nothingSaved: {
+      opening:
+        'No tienes ahorros y debes {{debt}}, así que un imprevisto podría convertirse en más deuda.',
+      week: 'Abre una cuenta aparte y sin comisiones para ahorrar, y haz un primer depósito, por pequeño que sea.',
+    },
+    smallCushion: {
+      opening:
+        'Tienes {{savings}} de ahorro. Con la mitad de tus otros bienes, si los hay, cubres el {{coverage}} de lo que debes.',
+      week: 'Programa una transferencia a tus ahorros para el día en que cobras.',
+    },
+    strongDespiteLateness: {
+      opening:
+        'Todas tus dimensiones están en 70 o más, pero tuviste {{latePayments}} en los últimos 12 meses. Una entidad le daría a eso más peso que esta estimación.',
+      week: 'Comprueba que todas tus cuentas estén al día y activa un recordatorio o un pago automático en cada una.',
+    },
+    strongWithSmallCushion: {
+      opening:
+        'Todas tus dimensiones están en 70 o más. Tus ahorros pagarían {{cushion}} de gastos esenciales, y lo recomendado es de tres a seis meses.',
+      week: 'Programa una transferencia a tus ahorros para el día en que cobras.',
+    },
+    strong: {
+      opening: 'Todas tus dimensiones están en 70 o más y terminas cada mes con {{spare}}.',
+      week: 'Pide tu informe de crédito y comprueba que todo lo que aparece sea tuyo y correcto.',
+    },
+  },
+};

@@ -1,0 +1,6 @@
+import { advice } from './advice';
+import { general } from './general';
+import { questionnaire } from './questionnaire';
+import { results } from './results';
+
+export const es = { ...general, ...questionnaire, ...results, ...advice };
