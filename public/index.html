@@ -1,0 +1,47 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="dark" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        background: #1c1c1b;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid #fdc53b;
+        outline-offset: 2px;
+      }
+      /* A heading takes the focus to be read out, and is not a control. */
+      [tabindex='-1']:focus {
+        outline: none;
+      }
+      @media (prefers-reduced-motion: reduce) {
+        /* The toast and Paper's ripple do not ask for themselves. */
+        #toast * {
+          transform: none !important;
+        }
+        * {
+          transition: none !important;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>This app needs JavaScript. Esta app necesita JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

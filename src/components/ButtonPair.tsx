@@ -1,0 +1,21 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { space } from '../theme';
+import { Button, type ButtonProps } from './Button';
+
+/** Two equal pills, side by side unless the system's text is large. */
+export function ButtonPair({ left, right }: { left: ButtonProps; right: ButtonProps }) {
+  const sideBySide = useWindowDimensions().fontScale < 1.3;
+  return (
+    <View style={[styles.pair, sideBySide && styles.row]}>
+      <Button kind="secondary" {...left} style={sideBySide && styles.half} />
+      <Button {...right} style={sideBySide && styles.half} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { gap: space.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  half: { flexGrow: 1, minWidth: '45%', paddingHorizontal: space.sm },
+});

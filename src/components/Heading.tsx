@@ -1,0 +1,9 @@
+import { Text, type TextProps } from './Text';
+
+interface HeadingProps extends TextProps {
+  level?: 1 | 2 | 3;
+}
+
+export function Heading({ level = 2, ...rest }: HeadingProps) {
+  return <Text variant="title" role="heading" {...{ 'aria-level': level }} {...rest} />;
+}

@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+
+import { Row } from './layout';
+import { Text } from './Text';
+
+interface ValueRowProps {
+  label: string;
+  value: string;
+  color?: string;
+  testID?: string;
+}
+
+export function ValueRow({ label, value, color, testID }: ValueRowProps) {
+  return (
+    <Row accessible style={styles.row}>
+      <Text quiet style={styles.label}>
+        {label}
+      </Text>
+      <Text variant="strong" color={color} testID={testID} style={styles.value}>
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexWrap: 'wrap', rowGap: 0 },
+  label: { flexBasis: '45%', flexGrow: 1 },
+  value: { marginLeft: 'auto', textAlign: 'right' },
+});

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { cardUsePct } from '../../domain/budget';
+import { useWording } from '../../i18n/wording';
+import { colors, space } from '../../theme';
+import { Card } from '../layout';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { numberOrNull, type FormValues } from './formValues';
+import { NumberField } from './NumberField';
+import { useFormValues } from './useAnswersForm';
+
+function workOut(values: FormValues, language: 'en' | 'es') {
+  const balance = numberOrNull('cardBalance', values, language);
+  const limit = numberOrNull('cardLimit', values, language);
+  if (balance === null || limit === null) return null;
+  return { percent: cardUsePct(balance, limit), overLimit: balance > limit };
+}
+
+function Calculator({ onDone }: { onDone: () => void }) {
+  const { t, format, language } = useWording();
+  const { getValues, setValue, setFocus, clearErrors } = useFormContext<FormValues>();
+  const values = useFormValues();
+  const outcome = workOut(values, language);
+  const entered = outcome?.percent === numberOrNull('utilizationPct', values, language);
+
+  function enter() {
+    const latest = workOut(getValues(), language);
+    // A figure from half-typed amounts must not stay behind when they turn out unreadable.
+    if (latest || entered) setValue('utilizationPct', latest ? format.number(latest.percent) : '');
+    clearErrors('utilizationPct');
+  }
+
+  return (
+    <Card gap="md" style={styles.calculator}>
+      <NumberField
+        name="cardBalance"
+        onTyped={enter}
+        returnKey={{ last: false, onPress: () => setFocus('cardLimit') }}
+      />
+      <NumberField name="cardLimit" onTyped={enter} returnKey={{ last: true, onPress: onDone }} />
+      {outcome && entered && (
+        <Text variant="strong" role="status" testID="card-helper-result">
+          {t(`cardHelper.${outcome.overLimit ? 'overLimit' : 'result'}`, {
+            percent: format.percent(outcome.percent),
+          })}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+/** Works out card use from balance and limit, and enters it. Neither amount is stored. */
+export function CardUseHelper() {
+  const { t } = useWording();
+  const { setFocus } = useFormContext<FormValues>();
+  const [open, setOpen] = useState(false);
+  return (
+    <View>
+      <Tappable
+        testID="card-helper"
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+        style={styles.toggle}
+      >
+        <Text style={styles.link}>{t(open ? 'cardHelper.close' : 'cardHelper.open')}</Text>
+      </Tappable>
+      {open && <Calculator onDone={() => setFocus('utilizationPct')} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: { alignSelf: 'flex-start', justifyContent: 'center', marginTop: -space.xs },
+  link: { textDecorationLine: 'underline' },
+  calculator: { backgroundColor: colors.sheet },
+});

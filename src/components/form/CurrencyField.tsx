@@ -1,0 +1,60 @@
+import { StyleSheet } from 'react-native';
+
+import { commonCurrencySymbols, findSymbolProblem } from '../../domain/currency';
+import { describeSymbolProblem } from '../../i18n/fieldText';
+import { useWording } from '../../i18n/wording';
+import { colors } from '../../theme';
+import { Choice } from '../Choice';
+import { Row } from '../layout';
+import { TextBox } from '../TextBox';
+import { Field } from './Field';
+import { useTypedField, type ReturnKey } from './useTypedField';
+
+export function CurrencyField({ returnKey }: { returnKey: ReturnKey }) {
+  const wording = useWording();
+  const { t } = wording;
+  const { text, setText, focused, flagged, input } = useTypedField('currencySymbol', returnKey);
+  const problem = findSymbolProblem(text.trim());
+  const error =
+    problem && (flagged || text.trim() !== '')
+      ? describeSymbolProblem(problem, wording)
+      : undefined;
+
+  return (
+    <Field
+      name="currencySymbol"
+      label={t('label.currencySymbol')}
+      hint={t('hint.currencySymbol')}
+      error={error}
+      active={focused}
+    >
+      {(spoken) => (
+        <>
+          <Row
+            role="radiogroup"
+            aria-label={t('currency.common')}
+            gap="hair"
+            style={styles.choices}
+          >
+            {commonCurrencySymbols.map((symbol) => (
+              <Choice
+                key={symbol}
+                testID={`currencySymbol-${symbol}`}
+                label={symbol}
+                selected={symbol === text.trim()}
+                onPress={() => setText(symbol)}
+                style={styles.choice}
+              />
+            ))}
+          </Row>
+          <TextBox {...spoken} {...input} error={error !== undefined} />
+        </>
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { flexWrap: 'wrap' },
+  choice: { backgroundColor: colors.field, flexBasis: 44, flexGrow: 1, maxWidth: 96 },
+});

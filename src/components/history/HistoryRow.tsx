@@ -1,0 +1,70 @@
+import GaugeIcon from 'lucide-react-native/icons/gauge';
+import Trash from 'lucide-react-native/icons/trash';
+import { StyleSheet, View } from 'react-native';
+
+import type { Assessment } from '../../domain/assessment';
+import { useWording } from '../../i18n/wording';
+import { bandColors, colors, space } from '../../theme';
+import { IconButton } from '../IconButton';
+import { IconDisc } from '../IconDisc';
+import { fill, Row } from '../layout';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { SwipeToDelete } from './SwipeToDelete';
+
+interface HistoryRowProps {
+  assessment: Assessment;
+  onOpen: () => void;
+  onDelete: () => void;
+}
+
+export function HistoryRow({ assessment, onOpen, onDelete }: HistoryRowProps) {
+  const { t, format } = useWording();
+  const { score, band } = assessment.result;
+  const bandName = t(`band.${band}`);
+  const date = `${format.date(assessment.completedAt)}, ${format.time(assessment.completedAt)}`;
+  return (
+    // Keyed, or a recycled row would keep another's swipe.
+    <SwipeToDelete key={assessment.id} onDelete={onDelete}>
+      {(unlessSwiping) => (
+        <Row gap="hair" style={styles.row}>
+          <Tappable
+            leadsAway
+            testID="history-row"
+            aria-label={t('history.row', { score, band: bandName, date })}
+            onPress={unlessSwiping(onOpen)}
+            onLongPress={unlessSwiping(onDelete)}
+            style={styles.open}
+          >
+            <IconDisc icon={GaugeIcon} color={bandColors[band]} />
+            <View style={fill}>
+              <Text variant="strong">{bandName}</Text>
+              <Text variant="caption" quiet>
+                {date}
+              </Text>
+            </View>
+            <Text variant="title">{score}</Text>
+          </Tappable>
+          <IconButton
+            quiet
+            testID="history-delete"
+            icon={Trash}
+            label={t('history.deleteRow', { score, date })}
+            onPress={onDelete}
+          />
+        </Row>
+      )}
+    </SwipeToDelete>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { backgroundColor: colors.page },
+  open: {
+    alignItems: 'center',
+    flex: 1,
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingVertical: space.sm,
+  },
+});

@@ -1,0 +1,42 @@
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+
+import { colors, gutterFor, radius, size, space } from '../theme';
+
+interface SpacedProps extends ViewProps {
+  gap?: keyof typeof space;
+}
+
+export function Stack({ gap = 'sm', style, ...rest }: SpacedProps) {
+  return <View {...rest} style={[gaps[gap], style]} />;
+}
+
+export function Row({ gap = 'sm', style, ...rest }: SpacedProps) {
+  return <View {...rest} style={[styles.row, gaps[gap], style]} />;
+}
+
+export function Card({ gap = 'sm', style, ...rest }: SpacedProps) {
+  return <View {...rest} style={[styles.card, gaps[gap], style]} />;
+}
+
+/** The centred column that content lives in, with the page's gutters. */
+export function Column({ gap = 'md', style, ...rest }: SpacedProps) {
+  const paddingHorizontal = gutterFor(useWindowDimensions().width);
+  return <View {...rest} style={[styles.column, gaps[gap], { paddingHorizontal }, style]} />;
+}
+
+export function Divider() {
+  return <View style={styles.divider} />;
+}
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'center', flexDirection: 'row' },
+  card: { backgroundColor: colors.card, borderRadius: radius.card, padding: space.md },
+  column: { alignSelf: 'center', maxWidth: size.content, width: '100%' },
+  divider: { backgroundColor: colors.divider, height: 1 },
+});
+
+export const fill = StyleSheet.create({ fill: { flex: 1 } }).fill;

@@ -1,0 +1,54 @@
+import { FormProvider } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { steps } from '../../domain/answers';
+import type { Draft } from '../../domain/assessment';
+import { useWording } from '../../i18n/wording';
+import { space } from '../../theme';
+import { Button } from '../Button';
+import { Header } from '../Header';
+import { Column } from '../layout';
+import { useKeyboardOpen } from '../platform/useKeyboardOpen';
+import { Screen } from '../Screen';
+import { StepPage } from './StepPage';
+import { StepPager } from './StepPager';
+import { StepProgress } from './StepProgress';
+import { useQuestionnaire } from './useQuestionnaire';
+
+export function Questionnaire({ draft, onFinished }: { draft: Draft; onFinished: () => void }) {
+  const { t } = useWording();
+  const { form, step, next, back, leave } = useQuestionnaire(draft, onFinished);
+  const keyboardOpen = useKeyboardOpen();
+  const close = { label: t('questionnaire.leave'), onPress: leave };
+
+  return (
+    <Screen
+      withKeyboard
+      header={<Header title={t('questionnaire.title')} close={close} withSettings />}
+    >
+      <StepProgress step={step} />
+      <FormProvider {...form}>
+        <StepPager
+          step={step}
+          onNext={next}
+          onBack={back}
+          renderStep={(page) => <StepPage step={page} current={page === step} onNext={next} />}
+        />
+      </FormProvider>
+      <Column gap="hair" style={styles.actions}>
+        <Button
+          testID="next"
+          label={t(step === steps.length ? 'questionnaire.finish' : 'questionnaire.next')}
+          onPress={next}
+        />
+        {!keyboardOpen && (
+          <Button testID="back" kind="plain" label={t('action.back')} onPress={back} />
+        )}
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { paddingVertical: space.sm },
+});

@@ -1,0 +1,73 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Assessment } from '../../domain/assessment';
+import { strengthOf, type Dimension } from '../../domain/dimensions';
+import type { Working } from '../../domain/working';
+import { useWording } from '../../i18n/wording';
+import { colors, radius, size, space, strengthColors } from '../../theme';
+import { Disclosure } from '../Disclosure';
+import { fill, Row, Stack } from '../layout';
+import { Text } from '../Text';
+import { DimensionWorking } from './DimensionWorking';
+
+interface DimensionRowProps {
+  dimension: Dimension;
+  assessment: Assessment;
+  previous: Assessment | undefined;
+  working: Working | undefined;
+}
+
+export function DimensionRow({ dimension, assessment, previous, working }: DimensionRowProps) {
+  const { t, format } = useWording();
+  const value = assessment.result[dimension];
+  const strength = strengthOf(value);
+  const change = previous && value - previous.result[dimension];
+
+  const summary = (
+    <Row>
+      <Text variant="strong" style={fill}>
+        {t(`dimension.${dimension}`)}
+      </Text>
+      <Text variant="caption" quiet style={styles.whole}>
+        {t(`strength.${strength}`)}
+      </Text>
+      <Text variant="strong" testID={`dimension-${dimension}`} style={[styles.whole, styles.value]}>
+        {value}
+      </Text>
+    </Row>
+  );
+  const bar = (
+    <>
+      <View style={styles.track}>
+        <View
+          style={[styles.track, { width: `${value}%`, backgroundColor: strengthColors[strength] }]}
+        />
+      </View>
+      {change !== undefined && (
+        <Text variant="caption" quiet testID={`change-${dimension}`}>
+          {change === 0
+            ? t('radar.unchanged')
+            : t('radar.change', { change: format.signed(change) })}
+        </Text>
+      )}
+    </>
+  );
+
+  return working ? (
+    <Disclosure summary={summary} beneath={bar} testID={`explain-${dimension}`}>
+      <DimensionWorking dimension={dimension} assessment={assessment} working={working} />
+    </Disclosure>
+  ) : (
+    <Stack accessible gap="xs" style={styles.plain}>
+      {summary}
+      {bar}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  whole: { flexShrink: 0 },
+  value: { minWidth: 28, textAlign: 'right' },
+  track: { backgroundColor: colors.field, borderRadius: radius.pill, height: size.bar },
+  plain: { paddingVertical: space.sm },
+});

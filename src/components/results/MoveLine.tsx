@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { MoveText } from '../../i18n/adviceText';
+import { colors } from '../../theme';
+import { fill, Row } from '../layout';
+import { Text } from '../Text';
+
+interface MoveLineProps extends MoveText {
+  onLight?: boolean;
+  testID?: string;
+}
+
+export function MoveLine({ title, note, points, onLight, testID }: MoveLineProps) {
+  return (
+    <Row gap="md" testID={testID} style={styles.line}>
+      <View style={fill}>
+        <Text variant="strong" color={onLight ? colors.textOnLight : undefined}>
+          {title}
+        </Text>
+        {note && (
+          <Text variant="caption" quiet color={onLight ? colors.secondaryTextOnLight : undefined}>
+            {note}
+          </Text>
+        )}
+      </View>
+      <Text
+        variant="strong"
+        color={onLight ? colors.textOnLight : colors.gain}
+        style={styles.points}
+      >
+        {points}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexGrow: 1, flexShrink: 1 },
+  points: { flexShrink: 0 },
+});

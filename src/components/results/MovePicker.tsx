@@ -1,0 +1,53 @@
+import { useCallback, useState } from 'react';
+
+import type { Assessment } from '../../domain/assessment';
+import { scoreWith, type Move } from '../../domain/moves';
+import { toggleMove, type Plan } from '../../domain/plan';
+import type { AdviceText } from '../../i18n/adviceText';
+import { useWording } from '../../i18n/wording';
+import { Card } from '../layout';
+import { Radar } from '../score/Radar';
+import { Text } from '../Text';
+import { MoveCheckbox } from './MoveCheckbox';
+import { ScorePreview } from './ScorePreview';
+
+interface MovePickerProps {
+  assessment: Assessment;
+  plan: Plan;
+  text: AdviceText;
+}
+
+export function MovePicker({ assessment: { answers, result }, plan, text }: MovePickerProps) {
+  const { t } = useWording();
+  const [ticked, setTicked] = useState(plan.ticked);
+  const toggle = useCallback(
+    (move: Move) => setTicked((before) => toggleMove(move, before, plan.moves)),
+    [plan],
+  );
+  const preview = scoreWith(answers, ticked);
+
+  return (
+    <>
+      <Card>
+        <Radar scores={preview} reference={result} maxWidth={288} testID="plan-radar" />
+        <Text variant="caption" quiet centered>
+          {t('preview.dashed')}
+        </Text>
+        <ScorePreview saved={result} preview={preview} testID="plan" />
+      </Card>
+      {plan.moves.map((move) => (
+        <MoveCheckbox
+          key={move.id}
+          move={move}
+          text={text}
+          ticked={ticked.some(({ id }) => id === move.id)}
+          onToggle={toggle}
+        />
+      ))}
+      <Text variant="caption" quiet>
+        {t('plan.together')}
+        {plan.moves.some(({ id }) => id === 'save') && ` ${t('plan.sharedMoney')}`}
+      </Text>
+    </>
+  );
+}

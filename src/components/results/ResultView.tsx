@@ -1,0 +1,88 @@
+import Info from 'lucide-react-native/icons/info';
+import { startTransition, useEffect, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { Assessment } from '../../domain/assessment';
+import { useWording } from '../../i18n/wording';
+import { space } from '../../theme';
+import { Header } from '../Header';
+import { Note } from '../Note';
+import { afterPaint } from '../platform/afterPaint';
+import { Gauge } from '../score/Gauge';
+import { HeroPage } from '../score/HeroPage';
+import { MetricCards } from '../score/MetricCards';
+import { Radar } from '../score/Radar';
+import { ScoreLine } from '../score/ScoreLine';
+import { SweepingMount } from '../score/SweepingMount';
+import { Screen } from '../Screen';
+import { Section } from '../Section';
+import { Text } from '../Text';
+import { DimensionList } from './DimensionList';
+import { FirstThings } from './FirstThings';
+import { Guidance } from './Guidance';
+import { ResultActions } from './ResultActions';
+import { useInsights } from './useInsights';
+
+interface ResultViewProps {
+  assessment: Assessment;
+  previous: Assessment | undefined;
+}
+
+export function ResultView({ assessment, previous }: ResultViewProps) {
+  const { t } = useWording();
+  const { width } = useWindowDimensions();
+  const insights = useInsights(assessment);
+  const { result } = assessment;
+
+  // The first view is painted before the long page beneath it is built.
+  const [wholePage, setWholePage] = useState(false);
+  useEffect(() => afterPaint(() => startTransition(() => setWholePage(true))), []);
+
+  const hero = (
+    <>
+      <View style={styles.score}>
+        <Gauge
+          score={result.score}
+          band={result.band}
+          width={Math.min(300, width - 2 * space.lg)}
+          Mount={SweepingMount}
+        />
+        <ScoreLine assessment={assessment} />
+      </View>
+      <MetricCards assessment={assessment} previous={previous} />
+    </>
+  );
+
+  return (
+    <Screen toBottomEdge header={<Header title={t('results.title')} withSettings />}>
+      <HeroPage hero={hero}>
+        {insights ? (
+          <FirstThings insights={insights} />
+        ) : (
+          <Note icon={Info} testID="other-formula">
+            <Text>{t('results.otherFormula')}</Text>
+          </Note>
+        )}
+        <Section
+          title={t('radar.title')}
+          caption={`${t('radar.caption')}${previous ? ` ${t('radar.previous')}` : ''}`}
+        >
+          <Radar scores={result} reference={previous?.result} testID="radar" />
+          {wholePage && (
+            <DimensionList
+              assessment={assessment}
+              previous={previous}
+              working={insights?.working}
+            />
+          )}
+        </Section>
+        {wholePage && <Guidance assessment={assessment} insights={insights} />}
+        {wholePage && <ResultActions assessment={assessment} />}
+      </HeroPage>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  score: { alignItems: 'center' },
+});

@@ -1,0 +1,55 @@
+import { FormProvider } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { answerNames } from '../../domain/answers';
+import type { Assessment } from '../../domain/assessment';
+import { useWording } from '../../i18n/wording';
+import { Button } from '../Button';
+import { Fields } from '../form/Fields';
+import { FormScroll } from '../form/FormScroll';
+import { numberOrNull, toFormValues } from '../form/formValues';
+import { useAnswersForm, useFormValues } from '../form/useAnswersForm';
+import { Header } from '../Header';
+import { Heading } from '../Heading';
+import { Column } from '../layout';
+import { Screen } from '../Screen';
+import { Text } from '../Text';
+import { loanNames, WhatIfPreview } from './WhatIfPreview';
+
+function HalfLoanNote() {
+  const { t, language } = useWording();
+  const values = useFormValues();
+  const given = loanNames.filter((name) => numberOrNull(name, values, language));
+  return given.length === 1 && <Text role="status">{t('whatIf.halfLoan')}</Text>;
+}
+
+/** "Try other numbers". It has no access to the store, so it cannot change what is saved. */
+export function WhatIf({ assessment }: { assessment: Assessment }) {
+  const wording = useWording();
+  const { t } = wording;
+  const form = useAnswersForm(assessment);
+  const reset = () =>
+    form.reset(toFormValues(assessment.answers, assessment.currencySymbol, wording));
+
+  return (
+    <Screen withKeyboard header={<Header title={t('whatIf.title')} withSettings />}>
+      <FormProvider {...form}>
+        <Column>
+          <WhatIfPreview assessment={assessment} />
+        </Column>
+        <FormScroll>
+          <Text quiet>{t('whatIf.lead')}</Text>
+          <Heading>{t('whatIf.loan')}</Heading>
+          <Fields names={loanNames} onDone={Keyboard.dismiss} />
+          <HalfLoanNote />
+          <Heading>{t('results.answers')}</Heading>
+          <Fields names={answerNames} onDone={Keyboard.dismiss} />
+          <Button kind="secondary" testID="reset" label={t('whatIf.reset')} onPress={reset} />
+          <Text variant="caption" quiet centered>
+            {t('disclaimer.footer')}
+          </Text>
+        </FormScroll>
+      </FormProvider>
+    </Screen>
+  );
+}

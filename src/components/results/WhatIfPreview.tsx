@@ -1,0 +1,71 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, View } from 'react-native';
+
+import { answerNames } from '../../domain/answers';
+import type { Assessment } from '../../domain/assessment';
+import { paymentsPct, spareEachMonth, withPlannedLoan } from '../../domain/budget';
+import { areComplete } from '../../domain/fieldRules';
+import { scoreAnswers } from '../../domain/scoring';
+import { labelOf } from '../../i18n/fieldText';
+import { useWording } from '../../i18n/wording';
+import { colors, space } from '../../theme';
+import { findProblem, numberOrNull, readAnswers } from '../form/formValues';
+import { useFormValues } from '../form/useAnswersForm';
+import { Card, Row } from '../layout';
+import { Text } from '../Text';
+import { ScorePreview } from './ScorePreview';
+
+export const loanNames = ['loanAmount', 'loanPayment'] as const;
+
+export function WhatIfPreview({ assessment }: { assessment: Assessment }) {
+  const wording = useWording();
+  const { t, format, language } = wording;
+  const values = useFormValues();
+  const answers = readAnswers(values, language);
+  const wrong = [...loanNames, ...answerNames].find((name) => findProblem(name, values, language));
+  const tried =
+    !wrong &&
+    areComplete(answers) &&
+    withPlannedLoan(
+      answers,
+      numberOrNull('loanAmount', values, language) ?? 0,
+      numberOrNull('loanPayment', values, language) ?? 0,
+    );
+  // The saved figures hold the card's size, unseen, so that the form does not jump while typing.
+  const shown = tried || assessment.answers;
+  const spare = spareEachMonth(shown);
+
+  return (
+    <Card testID="what-if-preview" style={styles.card}>
+      <View aria-hidden={!tried} style={[styles.figures, !tried && styles.unseen]}>
+        <ScorePreview saved={assessment.result} preview={scoreAnswers(shown)} testID="what-if" />
+        <Row style={styles.ratios}>
+          <Text variant="caption" testID="what-if-dti">
+            {t('whatIf.debtToIncome')}: {format.share(paymentsPct(assessment.answers))} →{' '}
+            {format.share(paymentsPct(shown))}
+          </Text>
+          <Text variant="caption" color={spare < 0 ? colors.error : undefined}>
+            {t(spare < 0 ? 'readout.shortEachMonth' : 'readout.leftEachMonth')}:{' '}
+            {format.money(Math.abs(spare), assessment.currencySymbol)}
+          </Text>
+        </Row>
+      </View>
+      {wrong && (
+        <Row style={[StyleSheet.absoluteFill, styles.message]}>
+          <TriangleAlert size={20} color={colors.caution} />
+          <Text testID="what-if-waiting">
+            {t('whatIf.fix', { label: labelOf(wrong, values.employmentType, wording) })}
+          </Text>
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: space.sm },
+  figures: { gap: space.xs },
+  unseen: { opacity: 0 },
+  ratios: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
+  message: { padding: space.md },
+});

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+
+import { useWording } from '../../i18n/wording';
+import { useActions } from '../../store/storeContext';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { Screen } from '../Screen';
+import { DeleteAllDialog } from './DeleteAllDialog';
+
+/** Stored data that cannot be opened now, but may be whole, is left alone until the user decides. */
+export function BlockedLaunch({ reason }: { reason: 'unreadable' | 'newer' }) {
+  const { t } = useWording();
+  const { load } = useActions();
+  const [confirming, setConfirming] = useState(false);
+  return (
+    <Screen>
+      <EmptyState title={t(`storage.${reason}.title`)} message={t(`storage.${reason}.message`)}>
+        <Button label={t('action.retry')} onPress={load} />
+        <Button
+          kind="secondary"
+          label={t('settings.deleteAll')}
+          onPress={() => setConfirming(true)}
+        />
+      </EmptyState>
+      {confirming && <DeleteAllDialog onClose={() => setConfirming(false)} />}
+    </Screen>
+  );
+}

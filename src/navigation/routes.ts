@@ -1,0 +1,21 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+// Params hold ids only, never answers.
+export type Routes = {
+  Disclaimer: { rereading: true } | undefined;
+  Home: undefined;
+  Questionnaire: undefined;
+  Results: { id: string; whatIf?: true };
+  History: undefined;
+  Glossary: undefined;
+  Term: { id: string };
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,37 @@
+import { TermLinks } from '../components/glossary/TermLinks';
+import { Header } from '../components/Header';
+import { Heading } from '../components/Heading';
+import { Card, Stack } from '../components/layout';
+import { Screen, ScrollingColumn } from '../components/Screen';
+import { Section } from '../components/Section';
+import { Text } from '../components/Text';
+import { findTerm, splitTerm } from '../data/glossary';
+import { useWording } from '../i18n/wording';
+import type { ScreenProps } from '../navigation/routes';
+
+export function TermScreen({ route }: ScreenProps<'Term'>) {
+  const { t, language } = useWording();
+  const { term, definition, example, relatedIds } = findTerm(route.params.id);
+  const { name, otherNames } = splitTerm(term[language]);
+  return (
+    <Screen header={<Header title={t('glossary.title')} />}>
+      <ScrollingColumn>
+        <Stack gap="xs">
+          <Heading variant="metric" testID="term-name">
+            {name}
+          </Heading>
+          {otherNames !== '' && <Text quiet>{otherNames}</Text>}
+        </Stack>
+        <Text testID="term-definition">{definition[language]}</Text>
+        <Section small title={t('glossary.example')}>
+          <Card>
+            <Text>{example[language]}</Text>
+          </Card>
+        </Section>
+        <Section small title={t('glossary.related')}>
+          <TermLinks ids={relatedIds} />
+        </Section>
+      </ScrollingColumn>
+    </Screen>
+  );
+}
