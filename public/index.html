@@ -25,8 +25,9 @@
         outline: 2px solid #fdc53b;
         outline-offset: 2px;
       }
-      /* A heading takes the focus to be read out, and is not a control. */
-      [tabindex='-1']:focus {
+      /* A heading takes the focus to be read out, and a field draws its own ring. */
+      [tabindex='-1']:focus,
+      input:focus-visible {
         outline: none;
       }
       @media (prefers-reduced-motion: reduce) {

@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     maxWidth: 420,
     paddingBottom: space.xxl,
+    paddingTop: space.lg,
     width: '100%',
   },
 });

@@ -55,8 +55,6 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: size.control,
     minWidth: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     padding: 0,
   },
 });

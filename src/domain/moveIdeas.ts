@@ -98,8 +98,8 @@ function repayDebt(answers: Answers): MoveIdea | null {
     const changes = { totalDebt: 0, monthlyDebtPayments: 0 };
     return { id: 'clearDebt', dimension, changes, amount: answers.totalDebt };
   }
-  const amount = roundTarget(spare, Math.floor);
-  const totalDebt = sumExactly(answers.totalDebt, -monthsEach * amount);
+  const amount = roundTarget(monthsEach * spare, Math.floor);
+  const totalDebt = sumExactly(answers.totalDebt, -amount);
   return { id: 'repayDebt', dimension, changes: { totalDebt }, amount };
 }
 

@@ -6,6 +6,7 @@ import { useWording } from '../../i18n/wording';
 import { colors } from '../../theme';
 import { Choice } from '../Choice';
 import { Row } from '../layout';
+import { Text } from '../Text';
 import { TextBox } from '../TextBox';
 import { Field } from './Field';
 import { useTypedField, type ReturnKey } from './useTypedField';
@@ -47,7 +48,10 @@ export function CurrencyField({ returnKey }: { returnKey: ReturnKey }) {
               />
             ))}
           </Row>
-          <TextBox {...spoken} {...input} error={error !== undefined} />
+          <Row>
+            <Text quiet>{t('currency.own')}</Text>
+            <TextBox {...spoken} {...input} error={error !== undefined} style={styles.own} />
+          </Row>
         </>
       )}
     </Field>
@@ -55,6 +59,7 @@ export function CurrencyField({ returnKey }: { returnKey: ReturnKey }) {
 }
 
 const styles = StyleSheet.create({
+  own: { width: 112 },
   choices: { flexWrap: 'wrap' },
   choice: { backgroundColor: colors.field, flexBasis: 44, flexGrow: 1, maxWidth: 96 },
 });

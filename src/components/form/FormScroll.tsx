@@ -47,5 +47,5 @@ export function FormScroll({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingVertical: space.lg },
+  content: { paddingBottom: space.lg, paddingTop: space.sm },
 });

@@ -10,6 +10,7 @@ import { Header } from '../Header';
 import { Column } from '../layout';
 import { useKeyboardOpen } from '../platform/useKeyboardOpen';
 import { Screen } from '../Screen';
+import { BlankCardUseReminder } from './BlankCardUseReminder';
 import { StepPage } from './StepPage';
 import { StepPager } from './StepPager';
 import { StepProgress } from './StepProgress';
@@ -34,6 +35,7 @@ export function Questionnaire({ draft, onFinished }: { draft: Draft; onFinished:
           onBack={back}
           renderStep={(page) => <StepPage step={page} current={page === step} onNext={next} />}
         />
+        {step === 2 && <BlankCardUseReminder />}
       </FormProvider>
       <Column gap="hair" style={styles.actions}>
         <Button

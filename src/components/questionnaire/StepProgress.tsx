@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { steps, type Step } from '../../domain/answers';
 import { useWording } from '../../i18n/wording';
-import { radius, size } from '../../theme';
+import { radius, size, space } from '../../theme';
 import { Column } from '../layout';
 import { Text } from '../Text';
 
@@ -14,7 +14,7 @@ export function StepProgress({ step }: { step: Step }) {
   const { t } = useWording();
   const progress = t('questionnaire.progress', { step });
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={styles.progress}>
       <Text variant="label" quiet testID="step">
         {progress}
       </Text>
@@ -36,5 +36,6 @@ export function StepProgress({ step }: { step: Step }) {
 }
 
 const styles = StyleSheet.create({
+  progress: { paddingBottom: space.sm },
   bar: { borderRadius: radius.pill, height: size.bar },
 });

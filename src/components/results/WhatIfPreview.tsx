@@ -63,7 +63,7 @@ export function WhatIfPreview({ assessment }: { assessment: Assessment }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: space.sm },
+  card: { marginBottom: space.xs, paddingVertical: space.sm },
   figures: { gap: space.xs },
   unseen: { opacity: 0 },
   ratios: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },

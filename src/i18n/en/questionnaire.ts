@@ -5,6 +5,7 @@ export const questionnaire = {
     next: 'Next',
     nextField: 'Next field',
     finish: 'See results',
+    cardUseBlank: 'Card use is blank, which means that you have no card.',
     leave: 'Save draft and leave',
   },
   steps: {
@@ -14,7 +15,7 @@ export const questionnaire = {
         'This shows how much room your month has. Answer for yourself or for your whole household, the same way in every step.',
     },
     step2: {
-      question: 'How much do you owe?',
+      question: 'What do you owe?',
       reason: 'This shows how much of your income is already promised.',
     },
     step3: {
@@ -54,8 +55,7 @@ export const questionnaire = {
       'After tax. Include pensions, benefits and allowances. If it varies, average the last 6 to 12 months.',
     monthlyExpenses:
       'Rent, food, bills, transport and health. Leave out debt payments, a mortgage too: they come in step 2.',
-    currencySymbol:
-      'Pick one or type your own. It is only for display: use one currency for every amount.',
+    currencySymbol: 'For display only. Use one currency for every amount.',
     monthlyDebtPayments:
       'Only what you must pay: loan and mortgage instalments, and card minimums. Leave out anything extra.',
     totalDebt: 'What is left to pay on loans, cards and any mortgage.',
@@ -92,7 +92,7 @@ export const questionnaire = {
     unemployed: 'Unemployed',
   },
   choice: { yes: 'Yes', no: 'No' },
-  currency: { common: 'Common symbols' },
+  currency: { common: 'Common symbols', own: 'Or type your own' },
   cardHelper: {
     open: 'Work it out from my balance and limit',
     close: 'Hide the calculator',

@@ -68,7 +68,7 @@ export const results = {
   },
   plan: {
     title: 'Your way to {{band}}',
-    needed: 'You need {{points}} more.',
+    needed: 'You are {{points}} away.',
     reachable: 'The fewest moves that get there are ticked.',
     unreachable: 'A year of these moves does not get there, but it reaches {{furthest}}.',
     noMoves:

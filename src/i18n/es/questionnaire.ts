@@ -7,6 +7,7 @@ export const questionnaire: typeof english = {
     next: 'Siguiente',
     nextField: 'Siguiente campo',
     finish: 'Ver resultados',
+    cardUseBlank: 'El uso de tarjetas está en blanco: indica que no tienes.',
     leave: 'Guardar borrador y salir',
   },
   steps: {
@@ -56,8 +57,7 @@ export const questionnaire: typeof english = {
       'Después de impuestos. Incluye pensiones, subsidios y ayudas familiares. Si varía, promedia los últimos 6 a 12 meses.',
     monthlyExpenses:
       'Alquiler, comida, servicios, transporte y salud. No incluyas pagos de deudas ni la hipoteca: van en el paso 2.',
-    currencySymbol:
-      'Elige uno o escribe el tuyo. No convierte nada: usa la misma moneda en todos los montos.',
+    currencySymbol: 'No convierte nada. Usa la misma moneda en todos los montos.',
     monthlyDebtPayments:
       'Solo lo obligatorio: cuotas de préstamos e hipoteca y mínimos de tarjetas. No cuentes los pagos extra.',
     totalDebt: 'Lo que falta por pagar de préstamos, tarjetas e hipoteca.',
@@ -95,7 +95,7 @@ export const questionnaire: typeof english = {
     unemployed: 'Sin empleo',
   },
   choice: { yes: 'Sí', no: 'No' },
-  currency: { common: 'Símbolos habituales' },
+  currency: { common: 'Símbolos habituales', own: 'O escribe el tuyo' },
   cardHelper: {
     open: 'Calcularlo con mi saldo y mi límite',
     close: 'Ocultar la calculadora',
