@@ -18,10 +18,10 @@ export const recommendations: Recommendation[] = [
     id: 'incomeCapacity-high',
     dimension: 'incomeCapacity',
     severity: 'high',
-    title: { en: 'Make room in your month', es: 'Dale aire a tu mes' },
+    title: { en: 'Make room in your month', es: 'Llega mejor a fin de mes' },
     body: {
       en: 'When little or nothing is left over, one surprise can turn into debt. Room comes from both sides: a bill that gets smaller, or income that you have not claimed yet.',
-      es: 'Cuando sobra poco o nada, un imprevisto puede convertirse en deuda. El margen se gana por los dos lados: con una factura más baja o con un ingreso que aún no has solicitado.',
+      es: 'Cuando sobra poco o nada, un imprevisto puede convertirse en deuda. El margen se gana por los dos lados: con una factura más baja o con una ayuda que aún no has solicitado.',
     },
     actions: {
       en: [
@@ -45,7 +45,7 @@ export const recommendations: Recommendation[] = [
     title: { en: 'Widen your margin', es: 'Amplía tu margen' },
     body: {
       en: 'Your month ends with money left, but not much. A small cut to a bill that comes every month does more than a large effort made once.',
-      es: 'Terminas el mes con dinero, pero no mucho. Un pequeño recorte en una factura que llega todos los meses rinde más que un gran esfuerzo puntual.',
+      es: 'Te sobra algo a fin de mes, pero no mucho. Un pequeño recorte en una factura que llega todos los meses rinde más que un gran esfuerzo aislado.',
     },
     actions: {
       en: [
@@ -55,8 +55,8 @@ export const recommendations: Recommendation[] = [
       ],
       es: [
         'Revisa una vez al año tus tarifas de teléfono, energía y seguros.',
-        'Cancela los cobros periódicos de lo que ya no usas.',
-        'Cuando suba tu ingreso, mantén tus gastos como estaban.',
+        'Da de baja las suscripciones y los servicios que ya no usas.',
+        'Cuando suban tus ingresos, mantén tus gastos como estaban.',
       ],
     },
   },
@@ -67,7 +67,7 @@ export const recommendations: Recommendation[] = [
     title: { en: 'Lighten the load', es: 'Aligera la carga' },
     body: {
       en: 'Credit is claiming a large part of what you have. First stop it from growing. Then, whenever there is money to spare, send it where the interest is highest.',
-      es: 'El crédito ocupa buena parte de tus recursos. Primero, evita que crezca. Después, cuando te sobre dinero, destínalo a lo que cobre más intereses.',
+      es: 'El crédito se lleva buena parte de tus recursos. Primero, evita que crezca. Después, cuando te sobre dinero, destínalo al crédito con la tasa más alta.',
     },
     actions: {
       en: [
@@ -79,7 +79,7 @@ export const recommendations: Recommendation[] = [
       es: [
         'No pidas más crédito por ahora.',
         'Anota cada pago con su tasa y su vencimiento.',
-        'Si dudas de poder pagar una cuota, llama a la entidad antes de que venza.',
+        'Si crees que no podrás pagar una cuota, llama a la entidad antes de que venza.',
         'Desconfía de las ofertas que bajan la cuota a cambio de más años: suelen salir más caras.',
       ],
     },
@@ -91,7 +91,7 @@ export const recommendations: Recommendation[] = [
     title: { en: 'Keep credit light', es: 'Mantén el crédito a raya' },
     body: {
       en: 'This dimension looks at how much of an income is promised to lenders, and at how much of any credit limit is in use. The less of each, the more freedom there is when plans change.',
-      es: 'Esta dimensión mira qué parte del ingreso está comprometida con entidades y qué parte de los límites de crédito está en uso. Cuanto menores sean, más libertad hay si cambian los planes.',
+      es: 'Esta dimensión mira qué parte de los ingresos está comprometida con entidades y qué parte de los límites de crédito está en uso. Cuanto menores sean, más libertad hay si cambian los planes.',
     },
     actions: {
       en: [
@@ -100,7 +100,7 @@ export const recommendations: Recommendation[] = [
         'Never open credit or raise a limit just for the points.',
       ],
       es: [
-        'Antes de pedir un crédito, comprueba que todos los pagos juntos no pasarían de un 35\u00a0% de tu ingreso.',
+        'Antes de pedir un crédito, comprueba que todos los pagos juntos no superen el 35\u00a0% de tus ingresos.',
         'Compara las ofertas por su costo anual con comisiones (TAE, CAT), no por la cuota.',
         'No pidas crédito ni subas un límite solo por los puntos.',
       ],
@@ -110,10 +110,10 @@ export const recommendations: Recommendation[] = [
     id: 'jobStability-high',
     dimension: 'jobStability',
     severity: 'high',
-    title: { en: 'Plan for uneven income', es: 'Prepárate para un ingreso irregular' },
+    title: { en: 'Plan for uneven income', es: 'Prepárate para ingresos irregulares' },
     body: {
       en: 'When income is not assured, fixed commitments weigh more. This is a stage, and only a tenth of the estimate, so let your plans lead and the points follow.',
-      es: 'Cuando el ingreso no está asegurado, los compromisos fijos pesan más. Es una etapa y solo vale una décima parte de la estimación: tus planes van antes que los puntos.',
+      es: 'Cuando los ingresos no están asegurados, los compromisos fijos pesan más. Es una etapa, y esta dimensión es solo la décima parte de la estimación: tus planes van antes que los puntos.',
     },
     actions: {
       en: [
@@ -122,9 +122,9 @@ export const recommendations: Recommendation[] = [
         'Put off long commitments until your income is steadier.',
       ],
       es: [
-        'Haz tu presupuesto con tu mes de menor ingreso.',
+        'Basa tu presupuesto en el mes en que menos recibes.',
         'Guarda comprobantes de todo lo que recibes.',
-        'Aplaza los compromisos largos hasta que tu ingreso sea más estable.',
+        'Aplaza los compromisos largos hasta que tus ingresos sean más estables.',
       ],
     },
   },
@@ -132,10 +132,10 @@ export const recommendations: Recommendation[] = [
     id: 'jobStability-low',
     dimension: 'jobStability',
     severity: 'low',
-    title: { en: 'Show that your income is steady', es: 'Demuestra que tu ingreso es estable' },
+    title: { en: 'Show that your income is steady', es: 'Demuestra que tus ingresos son estables' },
     body: {
       en: 'Lenders trust income that they can see arriving month after month. Good records do much of that work, and no life decision is worth making for these points.',
-      es: 'Las entidades confían en un ingreso que ven llegar mes tras mes. Tener los papeles en orden ayuda mucho, y ninguna decisión de vida merece tomarse por estos puntos.',
+      es: 'Las entidades confían en los ingresos que ven llegar mes tras mes. Tener los papeles en orden ayuda mucho, pero no tomes ninguna decisión importante solo por estos puntos.',
     },
     actions: {
       en: [
@@ -144,7 +144,7 @@ export const recommendations: Recommendation[] = [
         'Retake this assessment when your situation changes.',
       ],
       es: [
-        'Recibe tu ingreso en una cuenta a tu nombre.',
+        'Recibe tus ingresos en una cuenta a tu nombre.',
         'Guarda en un solo lugar los comprobantes de los últimos 12 meses.',
         'Repite esta evaluación cuando cambie tu situación.',
       ],
@@ -167,9 +167,9 @@ export const recommendations: Recommendation[] = [
         'Do not pay anyone who promises to fix or create a history.',
       ],
       es: [
-        'Pide tu informe a un buró y reclama cualquier error.',
+        'Pide tu informe a un buró de crédito y reclama si ves algún error.',
         'Anota todos los vencimientos en tu calendario.',
-        'Usa crédito solo para lo que podrías pagar completo ese mismo mes.',
+        'Usa crédito solo para lo que podrías pagar por completo ese mismo mes.',
         'No pagues a quien prometa limpiar o crear un historial.',
       ],
     },
@@ -191,7 +191,7 @@ export const recommendations: Recommendation[] = [
       ],
       es: [
         'Automatiza cada pago o pon un recordatorio unos días antes.',
-        'Lee tu informe de crédito una vez al año y reclama cualquier error.',
+        'Revisa tu informe de crédito una vez al año y reclama si ves algún error.',
         'Solicita crédito solo cuando lo necesites.',
       ],
     },
@@ -203,7 +203,7 @@ export const recommendations: Recommendation[] = [
     title: { en: 'Build your backing', es: 'Construye tu respaldo' },
     body: {
       en: 'What you own covers a small part of what you owe. The gap closes from both ends, as savings grow and as debt falls. An emergency fund of three to six months of essentials matters more than covering it all.',
-      es: 'Lo que tienes cubre una parte pequeña de lo que debes. La distancia se acorta cuando crece el ahorro y cuando baja la deuda. Un fondo de emergencia de tres a seis meses de gastos esenciales importa más que cubrirla toda.',
+      es: 'Lo que tienes cubre una parte pequeña de lo que debes. La distancia se acorta cuando crece el ahorro y cuando baja la deuda. Un fondo de emergencia de tres a seis meses de gastos esenciales importa más que cubrir toda la deuda.',
     },
     actions: {
       en: [
@@ -213,7 +213,7 @@ export const recommendations: Recommendation[] = [
       ],
       es: [
         'Separa el dinero para emergencias del dinero del día a día.',
-        'Decide de antemano qué harías con una devolución o un ingreso extra.',
+        'Decide de antemano qué harías con un reembolso o un ingreso extra.',
         'No pidas prestado para tener efectivo ni malvendas nada por estos puntos.',
       ],
     },
@@ -225,7 +225,7 @@ export const recommendations: Recommendation[] = [
     title: { en: 'Strengthen your backing', es: 'Refuerza tu respaldo' },
     body: {
       en: 'What you own covers a fair part of what you owe. Once an emergency fund holds three to six months of essentials, any spare money usually does most good on the dearest debt.',
-      es: 'Lo que tienes cubre buena parte de lo que debes. Cuando el fondo de emergencia llega a entre tres y seis meses de gastos esenciales, lo que sobre suele rendir más en la deuda más cara.',
+      es: 'Lo que tienes cubre buena parte de lo que debes. Cuando el fondo de emergencia ya cubre de tres a seis meses de gastos esenciales, suele convenir destinar lo que sobre a la deuda más cara.',
     },
     actions: {
       en: [
@@ -256,9 +256,9 @@ export const recommendations: Recommendation[] = [
         'Try the numbers here before you take on a loan.',
       ],
       es: [
-        'Lee tu informe de crédito una vez al año.',
+        'Revisa tu informe de crédito una vez al año.',
         'Ten disponibles de tres a seis meses de gastos esenciales.',
-        'Prueba aquí las cifras antes de pedir un préstamo.',
+        'Antes de pedir un préstamo, simúlalo en «Probar otras cifras».',
       ],
     },
   },

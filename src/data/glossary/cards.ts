@@ -60,7 +60,7 @@ export const cardTerms: GlossaryTerm[] = [
     id: 'minimum-payment',
     term: { es: 'Pago mínimo', en: 'Minimum payment' },
     definition: {
-      es: 'Lo menos que debes pagar de la tarjeta antes del vencimiento para no caer en atraso. Buena parte puede irse en intereses, así que pagar solo el mínimo alarga mucho la deuda. Todo lo que puedas añadir te ayuda a terminar antes y a pagar menos.',
+      es: 'Lo mínimo que debes pagar de la tarjeta antes del vencimiento para no caer en atraso. Buena parte puede irse en intereses, así que pagar solo el mínimo alarga mucho la deuda. Todo lo que puedas añadir te ayuda a terminar antes y a pagar menos.',
       en: 'The least you must pay on a card by the due date to avoid being late. Much of it can go on interest, so paying only the minimum keeps you in debt for a long time. Anything you can add to it shortens the debt and lowers its cost.',
     },
     example: {
@@ -73,7 +73,7 @@ export const cardTerms: GlossaryTerm[] = [
     id: 'statement-date',
     term: { es: 'Fecha de corte (cierre, facturación)', en: 'Statement date (closing date)' },
     definition: {
-      es: 'Día en que termina el periodo de tu tarjeta y se calcula lo que debes pagar. Lo que compres después entra en el siguiente estado de cuenta. El saldo de ese día suele ser el que se comunica al buró.',
+      es: 'Día en que termina el periodo de tu tarjeta y se calcula lo que debes pagar. Lo que compres después entra en el siguiente estado de cuenta (o extracto). El saldo de ese día suele ser el que se comunica al buró.',
       en: 'The day your card’s billing period closes and its statement is drawn up. Anything you buy after it goes on the next statement. The balance on that day is often the one reported to credit bureaus.',
     },
     example: {
@@ -134,7 +134,7 @@ export const cardTerms: GlossaryTerm[] = [
       en: 'Secured card (deposit-backed card)',
     },
     definition: {
-      es: 'Tarjeta de crédito respaldada por un depósito tuyo, que suele marcar el límite. En los países donde existe, puede servir para empezar o reconstruir un historial, siempre que el emisor informe al buró. Se paga cada mes como cualquier otra, y lo normal es recuperar el depósito al cancelarla sin deuda.',
+      es: 'Tarjeta de crédito respaldada por un depósito tuyo, que suele marcar el límite. En los países donde existe, puede servir para empezar o reconstruir un historial, siempre que el emisor informe al buró. Se paga cada mes como cualquier otra, y lo normal es recuperar el depósito al darla de baja sin deuda.',
       en: 'A credit card backed by a deposit of your own, which usually sets the limit. Where it is offered, it can help you start or rebuild a credit history, provided the issuer reports to a bureau. You still pay the bill each month, and the deposit normally comes back when you close the card with nothing owing.',
     },
     example: {

@@ -132,7 +132,7 @@ export const costTerms: GlossaryTerm[] = [
       en: 'A one-off charge for setting up a loan, often a percentage of the amount. It is usually taken from the money you receive or added to the debt. Being asked to send money first to release a loan is a common sign of a scam.',
     },
     example: {
-      es: 'En un préstamo de $5.000, una comisión del 3\u00a0% son $150. Si te la descuentan al inicio, recibes $4.850, pero devuelves los $5.000 completos más los intereses.',
+      es: 'En un préstamo de $5.000, una comisión del 3\u00a0% equivale a $150. Si te la descuentan al inicio, recibes $4.850, pero devuelves los $5.000 completos más los intereses.',
       en: 'On a $5,000 loan, a 3% fee is $150. If it is taken at the start, you receive $4,850 but repay the full $5,000, plus interest.',
     },
     relatedIds: ['apr', 'personal-loan', 'refinancing'],
@@ -141,7 +141,7 @@ export const costTerms: GlossaryTerm[] = [
     id: 'annual-fee',
     term: { es: 'Comisión anual (anualidad, cuota de manejo)', en: 'Annual fee (card fee)' },
     definition: {
-      es: 'Lo que te cobran por tener una tarjeta, la uses o no. Puede cargarse una vez al año o repartirse en varios pagos. Cancelar una tarjeta sin deuda para ahorrarte esta comisión puede ser buena idea, aunque tu puntaje baje algo al quedarte menos crédito disponible.',
+      es: 'Lo que te cobran por tener una tarjeta, la uses o no. Puede cargarse una vez al año o repartirse en varios pagos. Dar de baja una tarjeta sin deuda para ahorrarte esta comisión puede ser buena idea, aunque tu puntaje baje algo al quedarte menos crédito disponible.',
       en: 'A charge for having a card, whether you use it or not. It may be billed once a year or in smaller parts. Closing a paid-off card to stop the fee can make sense, even if your score dips because you have less credit available.',
     },
     example: {

@@ -8,7 +8,7 @@ export const householdTerms: GlossaryTerm[] = [
       en: 'Debt-to-income ratio (DTI)',
     },
     definition: {
-      es: 'Porcentaje de tus ingresos mensuales que destinas a pagar deudas. Como orientación, las entidades suelen buscar que no supere el 35\u00a0% o el 40\u00a0%. Esta app usa los ingresos netos; en Estados Unidos se usan los brutos, con lo que el resultado es más bajo.',
+      es: 'Porcentaje de tus ingresos mensuales que destinas a pagar deudas. Como orientación, las entidades suelen preferir que no pase del 35–40\u00a0%. Esta app usa los ingresos netos; en Estados Unidos se usan los brutos, con lo que el resultado es más bajo.',
       en: 'The share of your monthly income that goes on debt payments. As a rule of thumb, lenders look for less than about 35% to 40%. This app uses net income, while lenders in the United States use gross income, which gives a lower figure.',
     },
     example: {
@@ -44,7 +44,7 @@ export const householdTerms: GlossaryTerm[] = [
       en: 'What you earn before taxes and other deductions. It is the figure that job offers and contracts often show, and some lenders ask for it. A budget works better on net income, since that is what you can spend.',
     },
     example: {
-      es: 'Un sueldo de $45.600 al año, repartido en 12 pagos, son $3.800 brutos al mes. Con $800 de descuentos mensuales, a tu cuenta llegan $3.000.',
+      es: 'Un sueldo de $45.600 al año, repartido en 12 pagos, equivale a $3.800 brutos al mes. Con $800 de descuentos mensuales, a tu cuenta llegan $3.000.',
       en: 'A salary of $45,600 a year in 12 payments is $3,800 a month gross. With $800 of deductions each month, $3,000 reaches your account.',
     },
     relatedIds: ['net-income', 'debt-to-income-ratio', 'budget'],
@@ -105,7 +105,7 @@ export const householdTerms: GlossaryTerm[] = [
       en: 'How quickly something can be turned into money without losing value. Cash and an instant-access account are very liquid, while a home or a car is not. You can own a lot and still be short of money for this month’s bills.',
     },
     example: {
-      es: 'Tienes un vehículo de $8.000 y $200 en el banco, y surge una reparación de $600. Aunque tus bienes suman $8.200, hoy te faltan $400.',
+      es: 'Tienes $200 en el banco y un vehículo que vale $8.000. Surge una reparación de $600. Aunque tus bienes suman $8.200, hoy te faltan $400.',
       en: 'You have a car worth $8,000 and $200 in the bank when a $600 repair comes up. You own $8,200 in all, but are $400 short today.',
     },
     relatedIds: ['asset', 'emergency-fund', 'net-worth'],

@@ -5,7 +5,7 @@ export const scoringTerms: GlossaryTerm[] = [
     id: 'credit-score',
     term: { es: 'Puntaje crediticio (puntuación, score)', en: 'Credit score (credit rating)' },
     definition: {
-      es: 'Número que resume, a partir de tu informe de crédito, la probabilidad de que pagues a tiempo. Cada buró tiene su propia escala, así que puedes tener varios puntajes a la vez. El de esta app es una estimación educativa: también toma en cuenta ingresos, empleo y activos, datos que los burós no puntúan.',
+      es: 'Número que resume, a partir de tu informe de crédito, la probabilidad de que pagues a tiempo. Cada buró tiene su propia escala, así que puedes tener varios puntajes a la vez. El de esta app es una estimación educativa: también tiene en cuenta ingresos, empleo y bienes, datos que los burós no puntúan.',
       en: 'A number that sums up how likely you are to repay on time, judging by your credit report. Each bureau has its own scale, so you can have several scores at once. The score in this app is an educational estimate: it also counts income, work and assets, which bureau scores leave out.',
     },
     example: {
@@ -47,7 +47,7 @@ export const scoringTerms: GlossaryTerm[] = [
       en: 'Credit history (credit record)',
     },
     definition: {
-      es: 'Es tu trayectoria con el crédito: qué préstamos y tarjetas has tenido, desde cuándo y cómo los has manejado. Empieza con el primer crédito que se registra a tu nombre y crece con el tiempo. Cuantos más años de pagos puntuales reúnas, mejor pueden conocerte las entidades.',
+      es: 'Tu trayectoria con el crédito: qué préstamos y tarjetas has tenido, desde cuándo y cómo los has manejado. Empieza con el primer crédito que se registra a tu nombre y crece con el tiempo. Cuantos más años de pagos puntuales reúnas, mejor pueden conocerte las entidades.',
       en: 'The record of the credit you have had, for how long and how you handled it. It starts with your first reported loan or card and grows with time. A longer record of paying on time gives lenders more to go on.',
     },
     example: {
@@ -127,7 +127,7 @@ export const scoringTerms: GlossaryTerm[] = [
       en: 'Soft inquiry (soft search, soft check)',
     },
     definition: {
-      es: 'Revisión de tu informe que no forma parte de una solicitud formal de crédito. Ocurre cuando lo consultas tú o cuando una entidad te prepara una oferta orientativa. No afecta tu puntaje.',
+      es: 'Revisión de tu informe que no forma parte de una solicitud formal de crédito. Ocurre cuando lo consultas tú o cuando una entidad te prepara una oferta orientativa. No afecta a tu puntaje.',
       en: 'A look at your credit report that is not part of a formal application. It happens when you check your own report, or when a lender gives you an early quote. It does not affect your score.',
     },
     example: {
@@ -153,7 +153,7 @@ export const scoringTerms: GlossaryTerm[] = [
     id: 'credit-mix',
     term: { es: 'Variedad de créditos (mezcla de crédito)', en: 'Credit mix (types of credit)' },
     definition: {
-      es: 'Combinación de tipos de crédito que has manejado, como tarjetas y préstamos en cuotas. Algunos modelos de puntuación la toman en cuenta, aunque pesa poco. No compensa endeudarse y pagar intereses solo por tener más variedad.',
+      es: 'Combinación de tipos de crédito que has manejado, como tarjetas y préstamos en cuotas. Algunos modelos de puntuación la tienen en cuenta, aunque pesa poco. No vale la pena endeudarse y pagar intereses solo por tener más variedad.',
       en: 'The range of credit types you have handled, such as cards and loans with fixed instalments. Some scoring models give it a small weight. It is not worth taking on a debt, and paying interest, just to add variety.',
     },
     example: {
@@ -185,7 +185,7 @@ export const scoringTerms: GlossaryTerm[] = [
       en: 'Creditworthiness (ability to repay)',
     },
     definition: {
-      es: 'Valoración que hace una entidad de tus posibilidades de devolver un crédito. Además del puntaje, considera tus ingresos, tus otras deudas, tu empleo y tus bienes. Refleja tus finanzas en un momento dado y cambia con ellas.',
+      es: 'Valoración que hace una entidad de si podrás devolver un crédito y cumplirás con los pagos. Además del puntaje, considera tus ingresos, tus otras deudas, tu empleo y tus bienes. Refleja tus finanzas en un momento dado y cambia con ellas.',
       en: 'A lender’s view of whether you can and will repay a debt. It goes beyond your score to take in your income, your other debts, your work and what you own. It describes your finances at one moment, and changes as they do.',
     },
     example: {

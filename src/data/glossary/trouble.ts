@@ -47,7 +47,7 @@ export const troubleTerms: GlossaryTerm[] = [
     id: 'refinancing',
     term: { es: 'Refinanciación (refinanciamiento)', en: 'Refinancing (remortgaging)' },
     definition: {
-      es: 'Consiste en sustituir una deuda por otra con condiciones distintas. Solo ahorras si los intereses que evitas superan los gastos del cambio. Cuando la cuota baja porque el plazo se alarga, lo habitual es acabar pagando más.',
+      es: 'Consiste en sustituir una deuda por otra con condiciones distintas. Solo ahorras si los intereses que evitas superan los gastos del cambio. Cuando la cuota baja porque el plazo se alarga, a menudo acabas pagando más.',
       en: 'Replacing a debt with a new one on different terms. It saves money only if the interest you avoid is more than the cost of switching. A smaller instalment that comes from a longer term often costs more in all.',
     },
     example: {
@@ -67,7 +67,7 @@ export const troubleTerms: GlossaryTerm[] = [
       en: 'Combining several debts into one loan with a single instalment. It makes payments simpler, but you owe just as much as before. It can cost more if the term is longer, if there are fees or if the cleared cards fill up again.',
     },
     example: {
-      es: 'Pagar $5.000 de tarjetas al 30\u00a0% nominal anual en 24 meses cuesta unos $1.710 de intereses. Un solo préstamo al 18\u00a0% y a 60 meses parece más barato, pero sus intereses suman unos $2.618.',
+      es: 'Pagar $5.000 de tarjetas al 30\u00a0% nominal anual en 24 meses cuesta unos $1.710 de intereses. Un solo préstamo al 18\u00a0% y a 60 meses parece más barato por su cuota, pero sus intereses suman unos $2.618.',
       en: 'Repaying $5,000 of card debt at a nominal 30% a year over 24 months costs about $1,710 in interest. One loan at 18% over 60 months looks cheaper, but its interest comes to about $2,618.',
     },
     relatedIds: ['refinancing', 'term', 'apr', 'debt-avalanche'],
@@ -95,7 +95,7 @@ export const troubleTerms: GlossaryTerm[] = [
       en: 'Debt avalanche (highest rate first)',
     },
     definition: {
-      es: 'Forma de salir de varias deudas: cumples con el pago exigido en todas y destinas el dinero que sobre a la de tasa más alta. Al liquidarla, sumas lo que pagabas por ella a la siguiente más cara. Por lo general, es el orden con el que menos intereses se pagan.',
+      es: 'Forma de salir de varias deudas: haces el pago obligatorio de cada una y destinas el dinero que sobre a la de tasa más alta. Al liquidarla, sumas lo que pagabas por ella a la siguiente más cara. Por lo general, es el orden con el que menos intereses se pagan.',
       en: 'A way to repay several debts: keep up the required payment on each and put any spare money towards the one with the highest rate. When that one is gone, its payment moves to the next highest. This order generally costs the least in interest.',
     },
     example: {
@@ -111,7 +111,7 @@ export const troubleTerms: GlossaryTerm[] = [
       en: 'Debt snowball (smallest balance first)',
     },
     definition: {
-      es: 'Forma de salir de varias deudas: cumples con el pago exigido en todas y destinas el dinero que sobre a la más pequeña. Al liquidarla, sumas lo que pagabas por ella a la siguiente. Suele costar más intereses que el método avalancha, pero ver resultados pronto anima a seguir.',
+      es: 'Forma de salir de varias deudas: haces el pago obligatorio de cada una y destinas el dinero que sobre a la más pequeña. Al liquidarla, sumas lo que pagabas por ella a la siguiente. Suele costar más intereses que el método avalancha, pero ver resultados pronto anima a seguir.',
       en: 'A way to repay several debts: keep up the required payment on each and put any spare money towards the smallest. When that one is gone, its payment moves to the next smallest. It usually costs more in interest than the avalanche, but early wins can help you keep going.',
     },
     example: {

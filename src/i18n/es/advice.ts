@@ -16,9 +16,9 @@ export const advice: typeof english = {
     lengthenHistory: 'Mantén tu historial limpio un año más',
     startHistory: 'Construye tu primer año de historial, sin atrasos',
     save: 'Ahorra {{amount}} al mes durante seis meses',
-    repayDebt: 'Abona {{amount}} extra a tu deuda en un año',
-    clearDebt: 'Liquida en un año los {{amount}} que debes',
-    drawPension: 'Deja que pase un año más de pensión',
+    repayDebt: 'Paga {{amount}} extra de tu deuda en un año',
+    clearDebt: 'Liquida tu deuda de {{amount}} en un año',
+    drawPension: 'Suma un año más cobrando tu pensión',
     afterTrimming: 'Después de gastar menos',
     onHold: 'Para más adelante, cuando te sobre algo cada mes',
     noPointsYet: 'Aún no suma puntos, pero va primero',
@@ -29,56 +29,56 @@ export const advice: typeof english = {
     deficitWithoutDebt:
       'Cada mes gastas {{shortfall}} más de lo que recibes. Cubre primero lo esencial, avisa pronto si no puedes pagar una factura y busca asesoría financiera gratuita.',
     heavyPayments:
-      'Los pagos de deudas se llevan el {{paymentsPct}} de tu ingreso. Las entidades suelen buscar menos del 35–40\u00a0%.',
+      'Los pagos de deudas se llevan el {{paymentsPct}} de tus ingresos. Las entidades suelen preferir que no pasen del 35–40\u00a0%.',
     latePayments:
-      'Tuviste {{latePayments}} en los últimos 12 meses. Un atraso puede figurar durante años en un informe real.',
+      'Tuviste {{latePayments}} en los últimos 12 meses. Un atraso puede figurar durante años en tu informe de crédito.',
     cardNearLimit: 'Usas el {{cardUse}} del límite de tus tarjetas: te queda poco o ningún margen.',
     thinSavings: 'Tus ahorros cubren menos de un mes de gastos esenciales.',
   },
   cause: {
     essentialsExceedIncome: {
-      opening: 'Lo esencial te cuesta {{expenses}} al mes, más que tu ingreso de {{income}}.',
+      opening: 'Lo esencial te cuesta {{expenses}} al mes, más de lo que recibes ({{income}}).',
       week: 'Prioriza vivienda, comida y salud. Avisa pronto si no puedes pagar una factura y pregunta en una asesoría gratuita qué ayudas podrías pedir.',
     },
     paymentsCauseDeficit: {
       opening:
-        'Tu ingreso cubre lo esencial, pero al pagar {{payments}} de deudas te faltan {{shortfall}} cada mes.',
-      week: 'Asegura lo esencial, llama a tus acreedores antes de atrasarte y pide cita en una asesoría gratuita sobre deudas.',
+        'Tus ingresos cubren lo esencial, pero tras pagar {{payments}} de deudas te faltan {{shortfall}} cada mes.',
+      week: 'Cubre primero lo esencial, llama a tus acreedores antes de atrasarte y pide cita en una asesoría gratuita sobre deudas.',
     },
     breakingEven: {
       opening:
-        'Todo tu ingreso de {{income}} ya tiene destino, así que no alcanzaría para un imprevisto.',
+        'Recibes {{income}} al mes y todo tiene ya destino, así que no queda nada para un imprevisto.',
       week: 'Revisa las facturas del mes pasado y busca una que puedas bajar.',
     },
     thinFromExpenses: {
       opening:
-        'Lo esencial se lleva el {{expensesPct}} de tu ingreso y terminas el mes con {{spare}}.',
-      week: 'Compara precios para tus dos facturas más altas y pide una tarifa mejor en una.',
+        'Lo esencial se lleva el {{expensesPct}} de tus ingresos y terminas el mes con {{spare}}.',
+      week: 'Compara tus dos facturas más altas con otras ofertas y pide que te mejoren una de las tarifas.',
     },
     thinFromPayments: {
       opening:
-        'Los pagos de deudas se llevan el {{paymentsPct}} de tu ingreso y terminas el mes con {{spare}}.',
-      week: 'Anota cuándo termina cada deuda. Al terminar, su cuota queda libre, siempre que no la reemplaces con otra.',
+        'Los pagos de deudas se llevan el {{paymentsPct}} de tus ingresos y terminas el mes con {{spare}}.',
+      week: 'Anota cuándo terminas de pagar cada deuda. Desde entonces, el dinero de esa cuota queda libre, si no asumes otra.',
     },
     paymentsHalfOfIncome: {
       opening:
-        'Pagas {{payments}} al mes en deudas, el {{paymentsPct}} de tu ingreso. Dedicarles la mitad o más es difícil de sostener para cualquiera.',
+        'Destinas {{payments}} al mes a deudas, el {{paymentsPct}} de tus ingresos. Dedicarles la mitad o más es difícil de sostener para cualquiera.',
       week: 'Pide cita en una asesoría gratuita sobre deudas y habla con tus acreedores antes de atrasarte.',
     },
     noCardNoPayments: {
       opening:
-        'No tienes tarjeta ni pagos de deudas, y esa es una posición segura. Esta cifra es {{score}} solo porque la fórmula cuenta el uso de tarjetas en blanco como un 70\u00a0%.',
+        'No tienes tarjeta ni pagos de deudas, y eso te da seguridad. Esta cifra se queda en {{score}} solo porque, sin tarjeta, la fórmula supone un uso del 70\u00a0%.',
       week: 'Aquí no hay nada que corregir, y no hace falta sacar una tarjeta por los puntos. Comprueba que en tu informe de crédito no haya cuentas que no reconozcas.',
     },
     noCard: {
       opening:
-        'Tus pagos son el {{paymentsPct}} de tu ingreso, dentro de lo recomendado. No tienes tarjeta, y la fórmula lo cuenta como un uso del 70\u00a0%, lo que baja esta cifra.',
-      week: 'Anota la tasa y la fecha final de cada deuda. No hace falta sacar una tarjeta por los puntos.',
+        'Tus pagos son el {{paymentsPct}} de tus ingresos, dentro de lo recomendado. Como no tienes tarjeta, la fórmula supone un uso del 70\u00a0%, y eso baja esta cifra.',
+      week: 'Anota la tasa de cada deuda y cuándo terminas de pagarla. No hace falta sacar una tarjeta por los puntos.',
     },
     noCardHeavyPayments: {
       opening:
-        'Tus pagos son el {{paymentsPct}} de tu ingreso, y las entidades suelen buscar menos del 35–40\u00a0%. Además, la fórmula cuenta no tener tarjeta como un uso del 70\u00a0%.',
-      week: 'Anota cada deuda con su tasa y su fecha final, y espera antes de asumir otra.',
+        'Tus pagos son el {{paymentsPct}} de tus ingresos, y las entidades suelen preferir que no pasen del 35–40\u00a0%. Además, como no tienes tarjeta, la fórmula supone un uso del 70\u00a0%.',
+      week: 'Anota la tasa de cada deuda y cuándo terminas de pagarla. Espera antes de asumir otra.',
     },
     cardAtLimit: {
       opening:
@@ -87,67 +87,67 @@ export const advice: typeof english = {
     },
     paymentsOnly: {
       opening:
-        'Tu uso de tarjetas, del {{cardUse}}, está dentro de lo recomendado. Tus pagos son el {{paymentsPct}} de tu ingreso, y esta cifra sube cuando esa parte baja.',
-      week: 'Anota cada deuda con su tasa y su fecha final, y espera antes de asumir otra.',
+        'Tu uso de tarjetas, del {{cardUse}}, está dentro de lo recomendado. Tus pagos son el {{paymentsPct}} de tus ingresos: si ese porcentaje baja, esta cifra sube.',
+      week: 'Anota la tasa de cada deuda y cuándo terminas de pagarla. Espera antes de asumir otra.',
     },
     paymentsAndCardUse: {
       opening:
-        'Tus pagos son el {{paymentsPct}} de tu ingreso y usas el {{cardUse}} del límite de tus tarjetas. Las dos cosas bajan esta cifra.',
+        'Tus pagos son el {{paymentsPct}} de tus ingresos y usas el {{cardUse}} del límite de tus tarjetas. Las dos cosas bajan esta cifra.',
       week: 'Haz una pausa en las compras con tarjeta y ordena tus deudas de mayor a menor tasa.',
     },
     cardUseOnly: {
       opening:
-        'Usas el {{cardUse}} del límite de tus tarjetas, y lo recomendado es el 30\u00a0% o menos. Cancelar una tarjeta ya pagada sube ese porcentaje, pero aun así puede convenirte.',
-      week: 'Activa una alerta de saldo al 30\u00a0% de cada límite. No hace falta arrastrar saldo para crear historial.',
+        'Usas el {{cardUse}} del límite de tus tarjetas, y lo recomendado es el 30\u00a0% o menos. Dar de baja una tarjeta ya pagada sube ese porcentaje, pero aun así puede convenirte.',
+      week: 'Activa una alerta que te avise al llegar al 30\u00a0% de cada límite. No hace falta dejar saldo pendiente para crear historial.',
     },
     unemployed: {
       opening:
-        'Como ahora no tienes empleo, la fórmula da 0 a esta dimensión. Habla de tu presente, no de tus posibilidades.',
+        'Como ahora no tienes empleo, la fórmula da 0 a esta dimensión. Eso refleja tu presente, no tus posibilidades.',
       week: 'Averigua qué ayudas puedes pedir e inscríbete en un servicio público y gratuito de empleo.',
     },
     student: {
       opening:
-        'Llevas {{tenure}} en tus estudios. La fórmula parte de una base baja porque en esta etapa es normal no tener aún un ingreso estable.',
-      week: 'Reúne comprobantes de cualquier beca, ayuda o trabajo parcial. Tus estudios importan más que los puntos.',
+        'Llevas {{tenure}} en tus estudios actuales. La fórmula parte de una base baja porque en esta etapa es normal no tener aún ingresos estables.',
+      week: 'Reúne comprobantes de cualquier beca, ayuda o trabajo a tiempo parcial. Tus estudios importan más que los puntos.',
     },
     temporary: {
       opening:
-        'Llevas {{tenure}} en un empleo temporal, que la fórmula considera menos estable. Un empleo mejor pone los meses a cero, y aun así vale la pena.',
+        'Llevas {{tenure}} en un empleo temporal, que la fórmula considera menos estable. Con un empleo mejor, los meses volverían a cero, y aun así valdría la pena.',
       week: 'Pregunta qué pasará cuando termine tu contrato, y guarda juntos tus contratos y recibos de sueldo.',
     },
     self_employed: {
       opening:
-        'Llevas {{tenure}} trabajando por tu cuenta. La fórmula parte de más abajo cuando el ingreso puede variar, por bien que vaya el negocio.',
-      week: 'Reúne tus declaraciones de impuestos y un año de movimientos bancarios: con eso demuestras tu ingreso.',
+        'Llevas {{tenure}} trabajando por tu cuenta. La fórmula parte de una base más baja cuando los ingresos pueden variar, por bien que vaya el negocio.',
+      week: 'Reúne tus declaraciones de impuestos y un año de movimientos bancarios: con eso demuestras tus ingresos.',
     },
     permanent: {
       opening:
-        'Tu empleo es fijo, pero aún reciente: llevas {{tenure}}. Esta cifra sube sola. Un empleo mejor pondría los meses a cero, y aun así valdría la pena.',
+        'Tu empleo es fijo, pero aún reciente: llevas {{tenure}}. Esta cifra sube sola con el tiempo. Con un empleo mejor, los meses volverían a cero, y aun así valdría la pena.',
       week: 'Guarda juntos tu contrato y tus últimos recibos de sueldo, por si te los piden.',
     },
     retired: {
       opening:
         'Una pensión es un ingreso estable. Llevas {{tenure}} cobrando la tuya, y esta cifra sube sola cada mes.',
-      week: 'Descarga el último comprobante de tu pensión: con él demuestras tu ingreso.',
+      week: 'Descarga el último comprobante de tu pensión: con él demuestras tus ingresos.',
     },
     noHistory: {
       opening:
         'Aún no tienes historial crediticio, así que la fórmula fija esta cifra en 20. Es una página en blanco, no una mala nota.',
-      week: 'Pide tu informe a un buró para ver si ya cuenta alguna factura a tu nombre. No hay prisa por pedir crédito.',
+      week: 'Pide tu informe a un buró de crédito para ver si ya figura alguna factura a tu nombre. No hay prisa por pedir crédito.',
     },
     noHistoryYetWithCredit: {
       opening:
         'Indicaste que no tienes historial crediticio, así que la fórmula fija esta cifra en 20. Puede que el crédito que ya usas lo esté creando.',
-      week: 'Pide tu informe a un buró. Si aparece alguna cuenta, repite esta evaluación con ese dato.',
+      week: 'Pide tu informe a un buró de crédito. Si aparece alguna cuenta, repite esta evaluación con ese dato.',
     },
     cleanButShort: {
       opening:
-        'No tienes atrasos. Tu historial solo es corto, de {{historyLength}}, y eso lo arregla el tiempo.',
-      week: 'Activa un recordatorio o un pago automático para cada vencimiento, y así seguirá limpio.',
+        'No tienes atrasos. Tu historial aún es corto ({{historyLength}}), y eso se arregla con el tiempo.',
+      week: 'Activa un recordatorio o un pago automático para cada vencimiento, y así evitarás atrasos.',
     },
     oneLate: {
       opening:
-        'Tuviste un pago atrasado en los últimos 12 meses, en un historial de {{historyLength}}. Le resta 15 a esta cifra hasta que cumpla un año.',
+        'Tuviste un pago atrasado en los últimos 12 meses, en un historial de {{historyLength}}. Hasta que cumpla un año, ese atraso le resta 15 a esta cifra.',
       week: 'Comprueba que esa cuenta esté al día y pon un recordatorio para cada vencimiento.',
     },
     severalLate: {
@@ -157,27 +157,27 @@ export const advice: typeof english = {
     },
     fourOrMoreLate: {
       opening:
-        'Tuviste {{latePayments}} en los últimos 12 meses. La fórmula deja de contar en cuatro, pero las entidades no.',
+        'Tuviste {{latePayments}} en los últimos 12 meses. La fórmula solo cuenta hasta cuatro, pero las entidades los cuentan todos.',
       week: 'Llama a cada entidad para acordar un plan que puedas cumplir. Una asesoría gratuita sobre deudas puede ayudarte a prepararlo.',
     },
     goodCushionLargeDebt: {
       opening:
-        'Tus ahorros de {{savings}} pagarían {{cushion}} de gastos esenciales: es un buen colchón. Esta cifra es más baja solo porque tu deuda, de {{debt}}, es mayor.',
+        'Tus ahorros de {{savings}} cubren {{cushion}} de gastos esenciales: es un buen colchón. Esta cifra no es más alta solo porque tu deuda, de {{debt}}, los supera.',
       week: 'Conserva el colchón. Averigua qué deuda tiene la tasa más alta y si cobran por pagarla antes.',
     },
     mortgageSizedDebt: {
       opening:
-        'Tu deuda de {{debt}} tiene el tamaño de una hipoteca, y tus ahorros más la mitad de tus otros bienes cubren el {{coverage}}. Con una deuda así, esta cifra se mueve despacio.',
-      week: 'Si la respalda una vivienda, comprueba que la incluiste en otros bienes. Tu meta es un colchón para lo esencial, no cubrir toda la deuda.',
+        'Tu deuda de {{debt}} es comparable a una hipoteca, y tus ahorros más la mitad de tus otros bienes cubren el {{coverage}}. Con una deuda así, esta cifra cambia despacio.',
+      week: 'Si es una hipoteca, comprueba que incluiste la vivienda en «Otros bienes». Tu meta es un colchón para lo esencial, no cubrir toda la deuda.',
     },
     tinyDebt: {
       opening:
-        'Solo debes {{debt}}, no más de un mes de ingreso. Con {{savings}} de ahorro, hasta una deuda pequeña baja esta cifra.',
+        'Solo debes {{debt}}, no más de lo que recibes en un mes. Con {{savings}} de ahorro, hasta una deuda pequeña baja esta cifra.',
       week: 'Pregunta el monto exacto para liquidarla y ponte una fecha como meta.',
     },
     assetsNotCash: {
       opening:
-        'Tus ahorros y la mitad de tus otros bienes cubren el {{coverage}} de lo que debes. La mayor parte de lo que tienes, {{otherAssets}}, no es dinero disponible, y por eso cuenta la mitad.',
+        'Tus ahorros y la mitad de tus otros bienes cubren el {{coverage}} de lo que debes. La mayor parte de lo que tienes, {{otherAssets}}, no es dinero disponible, y por eso solo cuenta la mitad.',
       week: 'No hace falta vender nada. Programa una transferencia a tus ahorros para el día en que cobras.',
     },
     nothingSaved: {
@@ -197,7 +197,7 @@ export const advice: typeof english = {
     },
     strongWithSmallCushion: {
       opening:
-        'Todas tus dimensiones están en 70 o más. Tus ahorros pagarían {{cushion}} de gastos esenciales, y lo recomendado es de tres a seis meses.',
+        'Todas tus dimensiones están en 70 o más. Tus ahorros cubren {{cushion}} de gastos esenciales, y lo recomendado es de tres a seis meses.',
       week: 'Programa una transferencia a tus ahorros para el día en que cobras.',
     },
     strong: {

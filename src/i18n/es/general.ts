@@ -38,15 +38,16 @@ export const general: typeof english = {
     lead: 'En cinco pasos breves obtienes un puntaje de 300 a 900, su explicación y qué hacer después.',
     educationalTitle: 'Para uso educativo',
     educational:
-      'El resultado es una estimación basada en tus respuestas. No es un puntaje de crédito oficial ni una oferta financiera.',
+      'El resultado es una estimación basada en tus respuestas. No es un puntaje crediticio oficial ni una oferta financiera.',
     lendersTitle: 'Cada entidad decide',
     lenders:
-      'Usan sus propios datos y criterios. Nada de lo que hagas aquí afecta tu crédito real.',
+      'Los bancos y otras entidades usan sus propios datos y criterios. Nada de lo que hagas aquí afecta a tu crédito real.',
     privateTitle: 'Todo queda en tu dispositivo',
-    private: 'Sin cuenta, sin nombre y sin conexión. Puedes eliminarlo todo cuando quieras.',
+    private:
+      'No necesitas cuenta, conexión ni dar tu nombre. Puedes eliminarlo todo cuando quieras.',
     accept: 'Entiendo',
     footer:
-      'Estimación educativa basada en tus respuestas. No es un puntaje de crédito oficial ni una oferta financiera.',
+      'Estimación educativa basada en tus respuestas. No es un puntaje crediticio oficial ni una oferta financiera.',
   },
   home: {
     empty: 'Aún no hay evaluaciones',
@@ -64,12 +65,13 @@ export const general: typeof english = {
   },
   draft: {
     title: 'Tienes un borrador',
-    message: 'Va por el paso {{step}} de 5. Si empiezas de nuevo, se descartan sus respuestas.',
+    message:
+      'Vas por el paso {{step}} de 5. Si empiezas de nuevo, se descartará lo que respondiste.',
     discardAndStart: 'Descartar y empezar',
     discard: 'Descartar borrador',
     discardCaption: 'Tus resultados se conservan',
     discardTitle: '¿Descartar el borrador?',
-    discardMessage: 'Se eliminarán sus respuestas. No se puede deshacer.',
+    discardMessage: 'Se eliminará lo que respondiste. No se puede deshacer.',
     discardConfirm: 'Descartar',
     gone: 'Este borrador ya se completó o se descartó.',
   },
@@ -79,7 +81,7 @@ export const general: typeof english = {
     deleteRow: 'Eliminar {{score}} del {{date}}',
     deleteTitle: '¿Eliminar esta evaluación?',
     deleteMessage:
-      'Se eliminarán el puntaje de {{score}} del {{date}} y sus respuestas. No se puede deshacer.',
+      'Se eliminará la evaluación del {{date}}, con su puntaje de {{score}} y sus respuestas. No se puede deshacer.',
   },
   glossary: {
     title: 'Glosario',
@@ -101,7 +103,7 @@ export const general: typeof english = {
     deviceOnly:
       'Se guardan solo en este dispositivo. No hay cuenta, conexión ni copia de seguridad: si desinstalas la app, se eliminan.',
     browserOnly:
-      'Se guardan solo en este dispositivo, en este navegador. No hay cuenta, conexión ni copia de seguridad: si borras los datos del sitio o lo desinstalas, se eliminan.',
+      'Se guardan solo en este dispositivo, en este navegador. No hay cuenta, conexión ni copia de seguridad: si borras los datos del sitio o desinstalas la app, se eliminan.',
     deleteAll: 'Eliminar todos los datos',
     deleteAllCaption: 'Todo menos tu idioma',
     deleteAllTitle: '¿Eliminar todos los datos?',
@@ -123,7 +125,7 @@ export const general: typeof english = {
     },
     lost: {
       everything: 'Tus datos estaban dañados y no se pudieron leer, así que la app se restableció.',
-      history: 'Tu historial estaba dañado y no se pudo recuperar.',
+      history: 'Tu historial de evaluaciones estaba dañado y no se pudo recuperar.',
       assessments_one: 'Se perdió {{number}} evaluación que estaba dañada.',
       assessments_other: 'Se perdieron {{number}} evaluaciones que estaban dañadas.',
       draft: 'Se perdió tu borrador, que estaba dañado.',
@@ -135,9 +137,9 @@ export const general: typeof english = {
       message: 'No se cambió ni se eliminó nada. Inténtalo de nuevo o reinicia tu dispositivo.',
     },
     newer: {
-      title: 'Tus datos necesitan una app más reciente',
+      title: 'Necesitas una versión más reciente',
       message:
-        'Los guardó una versión más nueva de esta app. No se cambió ni se eliminó nada. Actualiza la app para abrirlos.',
+        'Tus datos se guardaron con una versión más nueva. No se cambió ni se eliminó nada. Actualiza la app para abrirlos.',
     },
   },
   crash: {

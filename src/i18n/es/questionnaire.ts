@@ -7,26 +7,26 @@ export const questionnaire: typeof english = {
     next: 'Siguiente',
     nextField: 'Siguiente campo',
     finish: 'Ver resultados',
-    cardUseBlank: 'El uso de tarjetas está en blanco: indica que no tienes.',
+    cardUseBlank: 'Uso de tarjetas en blanco: se entiende que no tienes.',
     leave: 'Guardar borrador y salir',
   },
   steps: {
     step1: {
       question: '¿Cuánto entra y cuánto sale?',
       reason:
-        'Así vemos qué margen te deja el mes. Responde por ti o por todo tu hogar, igual en todos los pasos.',
+        'Así vemos qué margen te deja el mes. Responde por ti o por todo tu hogar, y hazlo igual en todos los pasos.',
     },
     step2: {
       question: '¿Cuánto debes?',
-      reason: 'Así vemos qué parte de tu ingreso ya está comprometida.',
+      reason: 'Así vemos qué parte de tus ingresos ya está comprometida.',
     },
     step3: {
       question: '¿A qué te dedicas?',
-      reason: 'Las entidades miran cuánto ganas y también si ese ingreso es estable.',
+      reason: 'Las entidades miran cuánto ganas y también si esos ingresos son estables.',
     },
     step4: {
       question: '¿Has usado crédito?',
-      reason: 'Cómo has pagado hasta hoy es lo que más pesa.',
+      reason: 'Lo que más pesa es cómo has pagado hasta hoy.',
     },
     step5: {
       question: '¿Con qué respaldo cuentas?',
@@ -48,13 +48,13 @@ export const questionnaire: typeof english = {
     liquidSavings: 'Ahorros disponibles',
     otherAssets: 'Otros bienes que podrías vender',
     cardBalance: 'Lo que debes en tus tarjetas',
-    cardLimit: 'La suma de sus límites',
+    cardLimit: 'La suma de los límites',
     loanAmount: 'Monto del préstamo',
-    loanPayment: 'Su cuota mensual',
+    loanPayment: 'Cuota mensual',
   },
   hint: {
     monthlyIncome:
-      'Después de impuestos. Incluye pensiones, subsidios y ayudas familiares. Si varía, promedia los últimos 6 a 12 meses.',
+      'Después de impuestos. Incluye pensiones, subsidios y otras ayudas. Si varía, usa el promedio de los últimos 6 a 12 meses.',
     monthlyExpenses:
       'Alquiler, comida, servicios, transporte y salud. No incluyas pagos de deudas ni la hipoteca: van en el paso 2.',
     currencySymbol: 'No convierte nada. Usa la misma moneda en todos los montos.',
@@ -63,7 +63,7 @@ export const questionnaire: typeof english = {
     totalDebt: 'Lo que falta por pagar de préstamos, tarjetas e hipoteca.',
     utilizationPct:
       'La parte de tus límites que estás usando. ¿Superas el límite? Escribe 100. ¿No tienes tarjeta ni línea de crédito? Déjalo en blanco: la fórmula lo cuenta como 70\u00a0%.',
-    employmentType: 'Elige la que aporta la mayor parte de tu ingreso.',
+    employmentType: 'Elige la que aporta la mayor parte de tus ingresos.',
     monthsInJob: 'En meses completos: dos años son 24.',
     hasCreditHistory:
       'Responde que sí si alguna vez tuviste un préstamo, una tarjeta o una compra a plazos a tu nombre.',
@@ -103,7 +103,7 @@ export const questionnaire: typeof english = {
     overLimit: 'Superas el límite, así que arriba quedó anotado el {{percent}}.',
   },
   problem: {
-    required: 'Escribe 0 si no aplica',
+    required: 'Si no hay, escribe 0',
     incomeRequired: 'Escribe un ingreso mayor que 0',
     zero: 'Escribe un monto mayor que 0',
     choose: 'Elige una opción',
@@ -129,14 +129,16 @@ export const questionnaire: typeof english = {
     shortEachMonth: 'Te falta cada mes',
     paymentsShare: 'Parte del ingreso que va a deudas',
     tenure: 'Equivale a',
-    cushion: 'Tus ahorros cubren lo esencial por',
+    cushion: 'Tus ahorros cubren lo esencial',
   },
   contradiction: {
     paymentsWithoutDebt: 'Tienes pagos, pero no deuda. Si aún queda algo por pagar, añádelo.',
     debtWithoutPayments:
-      'Tienes deuda, pero no pagos. Está bien si aún no vence ninguno; si no, añádelos.',
-    paymentsAboveDebt: 'Tus pagos mensuales superan toda tu deuda. ¿Quizá están al revés?',
-    paymentsAboveIncome: 'Tus pagos superan tu ingreso. Comprueba que ambos sean de un solo mes.',
+      'Tienes deuda, pero no pagos. Si ya te toca pagar, añádelos; si aún no, déjalo así.',
+    paymentsAboveDebt:
+      'Tus pagos mensuales superan toda tu deuda. Comprueba que los montos no estén al revés.',
+    paymentsAboveIncome:
+      'Tus pagos superan tus ingresos. Comprueba que ambos montos sean de un solo mes.',
     cardUseWithoutDebt:
       'Indicaste uso de tarjetas, pero no deuda. El saldo de una tarjeta cuenta como deuda.',
     creditWithoutHistory:
