@@ -156,7 +156,7 @@ export const recommendations: Recommendation[] = [
     severity: 'high',
     title: { en: 'Build a record, month by month', es: 'Construye tu historial mes a mes' },
     body: {
-      en: 'History weighs most in this estimate, and it is built in one way: bills in your name, paid on time. Small amounts count, and there is no need to pay interest for it.',
+      en: 'History weighs most in this estimate, and it is built in one way: credit in your name, paid on time. Small amounts count, and there is no need to pay interest for it.',
       es: 'El historial es lo que más pesa en esta estimación, y solo se construye de una forma: con cuentas a tu nombre pagadas a tiempo. Los montos pequeños cuentan y no hace falta pagar intereses.',
     },
     actions: {
@@ -224,7 +224,7 @@ export const recommendations: Recommendation[] = [
     severity: 'low',
     title: { en: 'Strengthen your backing', es: 'Refuerza tu respaldo' },
     body: {
-      en: 'What you own covers a fair part of what you owe. Once an emergency fund holds three to six months of essentials, any spare money usually does most good on the dearest debt.',
+      en: 'What you own covers a fair part of what you owe. Once an emergency fund holds three to six months of essentials, any spare money usually does most good on the most expensive debt.',
       es: 'Lo que tienes cubre buena parte de lo que debes. Cuando el fondo de emergencia ya cubre de tres a seis meses de gastos esenciales, suele convenir destinar lo que sobre a la deuda más cara.',
     },
     actions: {

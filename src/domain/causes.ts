@@ -19,7 +19,7 @@ function debtCause(answers: Answers) {
   if (payments >= 50) return 'paymentsHalfOfIncome';
   if (cardUse === null) {
     if (answers.monthlyDebtPayments === 0) return 'noCardNoPayments';
-    return payments > 30 ? 'noCardHeavyPayments' : 'noCard';
+    return payments > 35 ? 'noCardHeavyPayments' : 'noCard';
   }
   if (cardUse >= guides.nearLimitPct) return 'cardAtLimit';
   if (cardUse <= guides.cardUsePct) return 'paymentsOnly';

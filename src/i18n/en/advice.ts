@@ -179,7 +179,7 @@ export const advice = {
       week: 'There is no need to sell anything. Set up a transfer to savings for the day your income arrives.',
     },
     nothingSaved: {
-      opening: 'You have no savings beside a debt of {{debt}}, so a surprise could mean more debt.',
+      opening: 'You have no savings and owe {{debt}}, so a surprise could mean more debt.',
       week: 'Open a separate, no-fee place for savings, and put in a first amount, however small.',
     },
     smallCushion: {
