@@ -9,21 +9,30 @@ import {
   advanceDraft,
   changeSettings,
   putDraft,
-  removeRecord,
+  removeAssessment,
+  removeDraft,
   type DraftProgress,
 } from './changes';
 import { emptyData } from './document';
+import { hasOtherTabs } from './otherTabs';
 import { createPersistence } from './persistence';
 import type { StoreState } from './state';
 import type { Storage } from './storage';
 
 interface Surroundings {
   storage: Storage;
+  /** Whether another copy of the app can write to the same storage. */
+  shared?: boolean;
   deviceLanguage: Language;
   newId: () => string;
 }
 
-export function createAppStore({ storage, deviceLanguage, newId }: Surroundings) {
+export function createAppStore({
+  storage,
+  shared = hasOtherTabs,
+  deviceLanguage,
+  newId,
+}: Surroundings) {
   const state = createStore<StoreState>(() => ({
     phase: 'loading',
     data: emptyData(deviceLanguage),
@@ -32,7 +41,7 @@ export function createAppStore({ storage, deviceLanguage, newId }: Surroundings)
     failedSaves: 0,
     draftRevision: 0,
   }));
-  const { change, load, save, deleteEverything } = createPersistence(storage, state);
+  const { change, load, save, deleteEverything } = createPersistence(storage, state, shared);
   const data = () => state.getState().data;
 
   const actions = {
@@ -42,13 +51,19 @@ export function createAppStore({ storage, deviceLanguage, newId }: Surroundings)
     acceptDisclaimer: () => change(changeSettings({ disclaimerAccepted: true })),
     setLanguage: (language: Language) => change(changeSettings({ language })),
     saveDraft: (progress: DraftProgress) => change(advanceDraft(progress)),
-    deleteRecord: (id: string) => change(removeRecord(id), { deletes: true }),
     dismissLosses: () => state.setState({ losses: [] }),
     dismissFailedDeletion: () => state.setState({ failedDeletion: null }),
 
+    /** Deletes the assessment or the draft with this id. */
+    deleteRecord(id: string) {
+      const deletion = data().draft?.id === id ? removeDraft(id) : removeAssessment(id);
+      change(deletion, deletion);
+    },
+
     /** Replaces any draft with a blank one, or with a copy of `retaken`'s answers. */
     startDraft(retaken?: Assessment) {
-      const draft = putDraft({
+      const replaced = data().draft;
+      const start = putDraft({
         id: newId(),
         status: 'draft',
         createdAt: new Date().toISOString(),
@@ -57,7 +72,7 @@ export function createAppStore({ storage, deviceLanguage, newId }: Surroundings)
         currencySymbol: (retaken ?? data().settings).currencySymbol,
         answers: retaken?.answers ?? {},
       });
-      change(draft, { deletes: data().draft !== null });
+      change(start, replaced ? removeDraft(replaced.id) : undefined);
     },
 
     /** The assessment takes the draft's id, so a second call adds nothing. */

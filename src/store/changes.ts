@@ -35,11 +35,17 @@ export function addAssessment(assessment: Assessment): Change {
   };
 }
 
-/** Removes the assessment or the draft with this id. */
-export function removeRecord(id: string): Change {
-  return (data) => ({
-    ...data,
-    assessments: data.assessments.filter((assessment) => assessment.id !== id),
-    draft: data.draft?.id === id ? null : data.draft,
-  });
+/** Spares an assessment that another tab has made of this draft. */
+export function removeDraft(id: string): Change {
+  return (data) => (data.draft?.id === id ? { ...data, draft: null } : data);
+}
+
+/** Where the completion was never saved, it is the draft that holds the answers. */
+export function removeAssessment(id: string): Change {
+  return (data) => {
+    const assessments = data.assessments.filter((assessment) => assessment.id !== id);
+    return assessments.length < data.assessments.length
+      ? { ...data, assessments }
+      : removeDraft(id)(data);
+  };
 }

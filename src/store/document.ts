@@ -28,10 +28,27 @@ export function emptyData(language: Language): UserData {
   };
 }
 
+const countBytes = (text: string) => new TextEncoder().encode(text).length;
+
+// A step change leaves the history, nearly all of the document, as it was.
+const writtenHistories = new WeakMap<Assessment[], { text: string; bytes: number }>();
+
+function writeHistory(assessments: Assessment[]) {
+  let written = writtenHistories.get(assessments);
+  if (!written) {
+    const text = JSON.stringify(assessments);
+    written = { text, bytes: countBytes(text) };
+    writtenHistories.set(assessments, written);
+  }
+  return written;
+}
+
 export function toDocument({ settings, assessments, draft }: UserData): string {
-  const text = JSON.stringify({ version: documentVersion, settings, assessments, draft });
-  if (new TextEncoder().encode(text).length > maxDocumentBytes) {
+  const start = `{"version":${documentVersion},"settings":${JSON.stringify(settings)},"assessments":`;
+  const history = writeHistory(assessments);
+  const end = `,"draft":${JSON.stringify(draft)}}`;
+  if (countBytes(start + end) + history.bytes > maxDocumentBytes) {
     throw new RangeError('The document is too large to be read back');
   }
-  return text;
+  return start + history.text + end;
 }

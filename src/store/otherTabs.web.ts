@@ -1,5 +1,7 @@
 import { storageKey } from './storage';
 
+export const hasOtherTabs = true;
+
 export function onOutsideWrite(listener: () => void): void {
   window.addEventListener('storage', ({ key }) => {
     if (key === storageKey || key === null) listener();

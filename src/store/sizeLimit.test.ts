@@ -1,0 +1,61 @@
+import { createMemoryStorage } from '../testing/memoryStorage';
+import { historyOf, idle, openStore, savedData } from '../testing/testStore';
+import { toDocument } from './document';
+
+const limit = 1_800_000;
+const textOf = (data) => JSON.stringify({ version: 1, ...data });
+const bytesOf = (data) => Buffer.byteLength(textOf(data));
+
+/** The longest history of the fixture's assessments that fits. */
+function fillUp() {
+  const data = { ...savedData, assessments: historyOf(2700), draft: null };
+  let excess = bytesOf(data) - limit;
+  while (excess > 0) excess -= Buffer.byteLength(JSON.stringify(data.assessments.pop())) + 1;
+  return data;
+}
+const fullData = fillUp();
+
+async function openFull() {
+  const storage = createMemoryStorage(textOf(fullData));
+  return { storage, store: await openStore(storage) };
+}
+
+test('over 2,000 typical assessments fit', () => {
+  expect(fullData.assessments.length).toBeGreaterThan(2000);
+  expect(toDocument(fullData) === textOf(fullData)).toBe(true);
+});
+
+test('the limit is 1,800,000 bytes, not characters', () => {
+  const withDraft = (id) => ({ ...savedData, draft: { ...savedData.draft, id } });
+  const room = limit - bytesOf(withDraft(''));
+  const filler = '€'.repeat(Math.floor(room / 3)) + 'x'.repeat(room % 3);
+  expect(Buffer.byteLength(toDocument(withDraft(filler)))).toBe(limit);
+  expect(() => toDocument(withDraft(`${filler}x`))).toThrow(RangeError);
+});
+
+test('passing the limit is a failed write: storage stays readable and memory keeps it', async () => {
+  const { storage, store } = await openFull();
+  const id = store.complete();
+  await idle();
+  expect(store.now().failedSaves).toBeGreaterThan(0);
+  expect(store.ids().at(-1)).toBe(id);
+  expect(storage.writes).toBe(0);
+});
+
+test('at the limit each deletion is stored, and what waited is saved once it fits', async () => {
+  const { storage, store } = await openFull();
+  const waiting = [store.complete(), store.complete(), store.complete()];
+  for (const { id } of fullData.assessments.slice(0, 4)) {
+    store.deleteRecord(id);
+    await idle();
+    expect([storage.text.includes(id), store.now().failedDeletion]).toEqual([false, null]);
+  }
+  expect((await openStore(storage)).ids().slice(-3)).toEqual(waiting);
+});
+
+test('Delete all data works at the limit', async () => {
+  const { storage, store } = await openFull();
+  store.complete();
+  await store.deleteEverything();
+  expect(JSON.parse(storage.text)).toMatchObject({ assessments: [], draft: null });
+});

@@ -1,0 +1,59 @@
+import type { Answers } from '../domain/answers';
+import type { Assessment } from '../domain/assessment';
+import { createAppStore } from '../store/appStore';
+import type { UserData } from '../store/document';
+import type { Storage } from '../store/storage';
+import fixture from './fixtures/version-1.json';
+
+/** Four assessments and a draft, as the released app stored them. */
+export const savedData = {
+  settings: fixture.settings,
+  assessments: fixture.assessments,
+  draft: fixture.draft,
+} as UserData;
+export const savedText = JSON.stringify(fixture);
+
+export const someAnswers = fixture.assessments[0]?.answers as Answers;
+
+let idsMade = 0;
+const newId = () => `00000000-0000-4000-8000-${String(idsMade++).padStart(12, '0')}`;
+
+/** The saved assessments in turn, each with an id of its own. */
+export function historyOf(count: number): Assessment[] {
+  return Array.from({ length: count }, (_, index) => ({
+    ...(savedData.assessments[index % savedData.assessments.length] as Assessment),
+    id: newId(),
+  }));
+}
+
+/** Lets everything run that is not waiting on held storage. */
+export const idle = () => new Promise<void>((resolve) => setImmediate(resolve));
+
+/** The real store, before its launch read, with shorthands for what a user does. */
+export function createTestStore(storage: Storage, { shared = false } = {}) {
+  const { state, actions } = createAppStore({ storage, shared, deviceLanguage: 'en', newId });
+  const data = () => state.getState().data;
+
+  /** Completes the draft, or a new one, and returns its id. */
+  function complete(changes: Partial<Answers> = {}) {
+    if (!data().draft) actions.startDraft();
+    const id = data().draft?.id ?? '';
+    actions.completeDraft(id, { ...someAnswers, ...changes }, '$');
+    return id;
+  }
+
+  return {
+    ...actions,
+    complete,
+    data,
+    ids: () => data().assessments.map(({ id }) => id),
+    now: state.getState,
+    subscribe: state.subscribe,
+  };
+}
+
+export async function openStore(storage: Storage, options?: { shared: boolean }) {
+  const store = createTestStore(storage, options);
+  await store.load();
+  return store;
+}
