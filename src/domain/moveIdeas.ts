@@ -2,7 +2,7 @@ import type { Answers } from './answers';
 import { guides, spareEachMonth } from './budget';
 import type { Dimension } from './dimensions';
 import { numberRules } from './fieldRules';
-import { fullMarksMonthsInJob, fullMarksSpareShare } from './formula';
+import { constants } from './formula';
 import { sumExactly, toHundredths } from './hundredths';
 
 export type MoveId =
@@ -42,7 +42,8 @@ function enoughWithin(needed: number, available: number): number {
 }
 
 export function trimExpenses(answers: Answers): MoveIdea | null {
-  const shortOfFullMarks = answers.monthlyIncome * fullMarksSpareShare - spareEachMonth(answers);
+  const shortOfFullMarks =
+    answers.monthlyIncome * constants.fullMarksSpareShare - spareEachMonth(answers);
   const amount = enoughWithin(shortOfFullMarks, answers.monthlyExpenses / 10);
   if (amount === 0) return null;
   const monthlyExpenses = sumExactly(answers.monthlyExpenses, -amount);
@@ -80,7 +81,8 @@ function buildHistory(answers: Answers): MoveIdea {
 }
 
 function save(answers: Answers): MoveIdea | null {
-  const uncovered = answers.totalDebt - answers.liquidSavings - answers.otherAssets / 2;
+  const uncovered =
+    answers.totalDebt - answers.liquidSavings - answers.otherAssets * constants.otherAssetsShare;
   const amount = enoughWithin(uncovered / monthsEach, spareEachMonth(answers));
   if (amount === 0) return null;
   const liquidSavings = Math.min(
@@ -105,7 +107,7 @@ function repayDebt(answers: Answers): MoveIdea | null {
 
 /** Months are a move for a pension alone: nobody should stay in a job for points. */
 function drawPension({ employmentType, monthsInJob }: Answers): MoveIdea | null {
-  if (employmentType !== 'retired' || monthsInJob >= fullMarksMonthsInJob) return null;
+  if (employmentType !== 'retired' || monthsInJob >= constants.fullMarksMonthsInJob) return null;
   return {
     id: 'drawPension',
     dimension: 'jobStability',

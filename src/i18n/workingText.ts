@@ -1,11 +1,12 @@
 import type { Assessment } from '../domain/assessment';
 import type { Dimension } from '../domain/dimensions';
-import { blankUtilizationPct } from '../domain/formula';
+import { constants } from '../domain/formula';
 import type { Fraction } from '../domain/fraction';
+import { pointsPerWeightedUnit } from '../domain/scoring';
 import type { Working } from '../domain/working';
 import type { Wording } from './wording';
 
-export interface WorkingLine {
+interface WorkingLine {
   label: string;
   /** The formula with this person's numbers. Absent where the value is fixed. */
   sum?: string;
@@ -27,14 +28,13 @@ export function writeWorking(
   const value = number(byDimension[dimension].value);
   const income = money(answers.monthlyIncome);
   const payments = money(answers.monthlyDebtPayments);
-  const half = number(0.5);
 
   const linesOf: Record<Dimension, () => WorkingLine[]> = {
     incomeCapacity: () => [
       {
         label: t('working.part.margin'),
         sum: within(
-          `(${income} − ${money(answers.monthlyExpenses)} − ${payments}) ÷ ${income} ÷ ${number(0.3)} × 100`,
+          `(${income} − ${money(answers.monthlyExpenses)} − ${payments}) ÷ ${income} ÷ ${number(constants.fullMarksSpareShare)} × 100`,
           100,
         ),
         value,
@@ -43,12 +43,15 @@ export function writeWorking(
     debtRisk: () => [
       {
         label: t('working.part.payments'),
-        sum: within(`(1 − ${payments} ÷ ${income} ÷ ${half}) × 100`, 100),
+        sum: within(
+          `(1 − ${payments} ÷ ${income} ÷ ${number(constants.noMarksPaymentShare)}) × 100`,
+          100,
+        ),
         value: shown(parts.payments),
       },
       {
         label: t(`working.part.${answers.utilizationPct === null ? 'blankCards' : 'cards'}`),
-        sum: `100 − ${number(answers.utilizationPct ?? blankUtilizationPct)}`,
+        sum: `100 − ${number(answers.utilizationPct ?? constants.blankUtilizationPct)}`,
         value: shown(parts.cards),
       },
       {
@@ -60,7 +63,10 @@ export function writeWorking(
     jobStability: () => [
       {
         label: t('working.part.tenure'),
-        sum: within(`${answers.monthsInJob} ÷ 60 × 40`, 40),
+        sum: within(
+          `${answers.monthsInJob} ÷ ${constants.fullMarksMonthsInJob} × ${constants.maxTenure}`,
+          constants.maxTenure,
+        ),
         value: shown(parts.tenure),
       },
       {
@@ -74,12 +80,18 @@ export function writeWorking(
         ? [
             {
               label: t('working.part.historyLength'),
-              sum: within(`${number(answers.creditYears)} × 5`, 50),
+              sum: within(
+                `${number(answers.creditYears)} × ${constants.perCreditYear}`,
+                constants.maxHistoryLength,
+              ),
               value: shown(parts.historyLength),
             },
             {
               label: t('working.part.punctuality'),
-              sum: within(`50 − 15 × ${answers.latePayments12m}`, 50),
+              sum: within(
+                `${constants.maxPunctuality} − ${constants.perLatePayment} × ${answers.latePayments12m}`,
+                constants.maxPunctuality,
+              ),
               value: shown(parts.punctuality),
             },
             {
@@ -95,7 +107,7 @@ export function writeWorking(
         : {
             label: t('working.part.coverage'),
             sum: within(
-              `(${money(answers.liquidSavings)} + ${half} × ${money(answers.otherAssets)}) ÷ ${money(answers.totalDebt)} × 100`,
+              `(${money(answers.liquidSavings)} + ${number(constants.otherAssetsShare)} × ${money(answers.otherAssets)}) ÷ ${money(answers.totalDebt)} × 100`,
               100,
             ),
             value,
@@ -107,7 +119,7 @@ export function writeWorking(
     ...linesOf[dimension](),
     {
       label: t('working.part.points', { weight: format.percent(weightPct) }),
-      sum: `${value} × ${format.percent(weightPct)} × 6`,
+      sum: `${value} × ${format.percent(weightPct)} × ${pointsPerWeightedUnit}`,
       value: t('working.earned', { points: number(points), possible }),
     },
   ];
