@@ -1,3 +1,5 @@
+import { tidy } from './tidy';
+
 export const defaultCurrencySymbol = '$';
 export const commonCurrencySymbols = ['$', '€', 'S/', 'Bs', '₲', 'Q', '£'];
 export const maxSymbolLength = 5;
@@ -5,10 +7,13 @@ export const maxSymbolLength = 5;
 export type SymbolProblem = 'symbolRequired' | 'symbolTooLong' | 'symbolLooksNumeric';
 
 // Beside an amount, these would change how the amount reads.
-const numericLooking = /[\d\u0000-\u001f\u200b-\u200f\u202a-\u202e\u2066-\u2069]|^[-−.,]|[-−,]$/;
+const numericLooking = /\d|^[-.,]|[-,]$/;
+const unprintable = /[\u0000-\u001f\u200b-\u200f\u202a-\u202e\u2066-\u2069]/;
 
 export function findSymbolProblem(symbol: string): SymbolProblem | null {
-  if (symbol.trim() === '') return 'symbolRequired';
+  // Judged as the number reader sees it, where a full-width "１" is a 1.
+  const plain = tidy(symbol);
+  if (plain === '') return 'symbolRequired';
   if ([...symbol].length > maxSymbolLength) return 'symbolTooLong';
-  return numericLooking.test(symbol) ? 'symbolLooksNumeric' : null;
+  return numericLooking.test(plain) || unprintable.test(symbol) ? 'symbolLooksNumeric' : null;
 }

@@ -1,7 +1,8 @@
 import { findBreach, type NumberRule, type RuleBreach } from './fieldRules';
 import type { Language } from './language';
+import { tidy } from './tidy';
 
-export type NumberProblem = RuleBreach | 'required' | 'notANumber' | 'ambiguous';
+type NumberProblem = RuleBreach | 'required' | 'notANumber' | 'ambiguous';
 
 export type TypedNumber =
   | { value: number | null; problem?: undefined }
@@ -15,33 +16,26 @@ const currencyCodes =
   'usd|eur|gbp|cad|mxn|ars|bob|brl|clp|cop|crc|cup|dop|gtq|hnl|nio|pab|pen|pyg|uyu|ves';
 const currencySign = `(?:us|u|mx|rd|ar|col|r|c)?\\$u?|[€£¥₡₱₲₹]|(?:s/|b/|bs|gs|q)\\.?|${currencyCodes}`;
 
+// As the user's own symbol these count only before a number: "K3" is 3, while "3k" may be 3,000.
+const multiplier = /^(?:k|m|mm|mil|b|bn)$/i;
+
 const groupedDigits = /^[1-9]\d{0,2}([., '])\d{3}(?:\1\d{3})*$/;
 const negativeNumber = /^-|-$|^\(.*\)$/;
 
-/** Undoes what keyboards and pasting add. Not NFKC, which would read "10²" as 102. */
-function tidy(text: string): string {
-  return text
-    .replace(/[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g, '')
-    .replace(/[\uff01-\uff5e]/g, (wide) => String.fromCharCode(wide.charCodeAt(0) - 0xfee0))
-    .replace(/[\u2019\u00b4]/g, "'")
-    .replace(/[\u2212\u2013]/g, '-')
-    .trim()
-    .replace(/[ \u00a0\u2007\u2009\u202f]+/g, ' ');
-}
-
 function withoutCurrency(text: string, ownSymbol: string): string {
-  const escaped = tidy(ownSymbol).replace(/[^\w ]/g, '\\$&');
+  const escaped = ownSymbol.replace(/[^\w ]/g, '\\$&');
   // After letters, a dot closes the abbreviation: "Rs.50" is 50, while "$.50" is 0.5.
   const own = /[a-z/]$/i.test(ownSymbol) ? `${escaped}\\.?` : escaped;
   const sign = own === '' ? currencySign : `${own}|${currencySign}`;
+  const lastSign = multiplier.test(ownSymbol) ? currencySign : sign;
   return text
-    .replace(new RegExp(`^([-(]?) ?(?:${sign}) ?(?=[-\\d.,])`, 'i'), '$1')
-    .replace(new RegExp(` ?(?:${sign})(\\)?)$`, 'i'), '$1')
+    .replace(new RegExp(`^([-(]?) ?(?:${sign}) ?(?=[-(\\d.,])`, 'i'), '$1')
+    .replace(new RegExp(` ?(?:${lastSign})(\\)?)$`, 'i'), '$1')
     .replace(/(\d)[.,]-$/, '$1'); // "3.000.-" is a round amount in the Southern Cone.
 }
 
 function withoutUnit(text: string, rule: NumberRule, ownSymbol: string): string {
-  if (rule.kind === 'money') return withoutCurrency(text, ownSymbol);
+  if (rule.kind === 'money') return withoutCurrency(text, tidy(ownSymbol));
   return rule.kind === 'percent' ? text.replace(/^% ?| ?%$/, '') : text;
 }
 
