@@ -66,8 +66,8 @@ export const recommendations: Recommendation[] = [
     severity: 'high',
     title: { en: 'Lighten the load', es: 'Aligera la carga' },
     body: {
-      en: 'Credit is claiming a large part of what you have. First stop it from growing. Then, whenever there is money to spare, send it where the interest is highest.',
-      es: 'El crédito se lleva buena parte de tus recursos. Primero, evita que crezca. Después, cuando te sobre dinero, destínalo al crédito con la tasa más alta.',
+      en: 'Debt payments leave less room for everything else. First stop the debt from growing. Then, whenever there is money to spare, send it where the interest is highest.',
+      es: 'Los pagos de deudas dejan menos margen para todo lo demás. Primero, evita que la deuda crezca. Después, cuando te sobre dinero, destínalo al crédito con la tasa más alta.',
     },
     actions: {
       en: [
@@ -156,7 +156,7 @@ export const recommendations: Recommendation[] = [
     severity: 'high',
     title: { en: 'Build a record, month by month', es: 'Construye tu historial mes a mes' },
     body: {
-      en: 'History weighs most in this estimate, and it is built in one way: credit in your name, paid on time. Small amounts count, and there is no need to pay interest for it.',
+      en: 'History weighs most in this estimate, and it is built in one way: accounts in your name, paid on time. Small amounts count, and there is no need to pay interest for it.',
       es: 'El historial es lo que más pesa en esta estimación, y solo se construye de una forma: con cuentas a tu nombre pagadas a tiempo. Los montos pequeños cuentan y no hace falta pagar intereses.',
     },
     actions: {
@@ -202,8 +202,8 @@ export const recommendations: Recommendation[] = [
     severity: 'high',
     title: { en: 'Build your backing', es: 'Construye tu respaldo' },
     body: {
-      en: 'What you own covers a small part of what you owe. The gap closes from both ends, as savings grow and as debt falls. An emergency fund of three to six months of essentials matters more than covering it all.',
-      es: 'Lo que tienes cubre una parte pequeña de lo que debes. La distancia se acorta cuando crece el ahorro y cuando baja la deuda. Un fondo de emergencia de tres a seis meses de gastos esenciales importa más que cubrir toda la deuda.',
+      en: 'As the formula counts it, what you own covers little or none of what you owe. The gap closes from both ends, as savings grow and as debt falls. An emergency fund of three to six months of essentials matters more than covering it all.',
+      es: 'Según la fórmula, lo que tienes cubre poco o nada de lo que debes. La distancia se acorta cuando crece el ahorro y cuando baja la deuda. Un fondo de emergencia de tres a seis meses de gastos esenciales importa más que cubrir toda la deuda.',
     },
     actions: {
       en: [
@@ -244,7 +244,7 @@ export const recommendations: Recommendation[] = [
     id: 'maintain',
     dimension: null,
     severity: 'low',
-    title: { en: 'Keep it that way', es: 'Sigue así' },
+    title: { en: 'Protect what you have built', es: 'Cuida lo que has logrado' },
     body: {
       en: 'No dimension is weak. From here, good credit health is mostly routine: paying on time, borrowing little and keeping a cushion.',
       es: 'No tienes ninguna dimensión débil. A partir de aquí, la salud crediticia es sobre todo rutina: pagar a tiempo, endeudarse poco y mantener un colchón.',

@@ -1,6 +1,7 @@
 import type { Answers } from './answers';
 import { guides, paymentsPct, percentOf, spareEachMonth } from './budget';
 import type { Dimension } from './dimensions';
+import { constants } from './formula';
 
 function incomeCause(answers: Answers) {
   const spare = spareEachMonth(answers);
@@ -23,7 +24,8 @@ function debtCause(answers: Answers) {
   }
   if (cardUse >= guides.nearLimitPct) return 'cardAtLimit';
   if (cardUse <= guides.cardUsePct) return 'paymentsOnly';
-  return payments > 30 ? 'paymentsAndCardUse' : 'cardUseOnly';
+  const paymentsCostAsMuch = payments / constants.noMarksPaymentShare >= cardUse;
+  return payments > 30 || paymentsCostAsMuch ? 'paymentsAndCardUse' : 'cardUseOnly';
 }
 
 function historyCause({ hasCreditHistory, latePayments12m, totalDebt, utilizationPct }: Answers) {
@@ -61,7 +63,7 @@ const causeFinders = {
   assetCoverage: assetCause,
 };
 
-export type Cause = ReturnType<(typeof causeFinders)[Dimension] | typeof generalCause>;
+type Cause = ReturnType<(typeof causeFinders)[Dimension] | typeof generalCause>;
 
 /** Why this person got a dimension's card or, with no dimension, the general one. */
 export function findCause(dimension: Dimension | null, answers: Answers): Cause {

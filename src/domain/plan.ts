@@ -26,6 +26,19 @@ function subsetsOf(moves: Move[]): Move[][] {
     .filter((set) => set.every((move) => hasWhatItNeeds(move, set)));
 }
 
+/** Among sets of the same size, the one that scores highest. */
+function fewestReaching(goal: number, answers: Answers, moves: Move[]): Move[] | undefined {
+  const sets = subsetsOf(moves);
+  for (let size = 1; size <= moves.length; size++) {
+    const [best] = sets
+      .filter((set) => set.length === size)
+      .map((set) => ({ set, score: scoreWith(answers, set).score }))
+      .sort((a, b) => b.score - a.score);
+    if (best && best.score >= goal) return best.set;
+  }
+  return undefined;
+}
+
 export function planNextBand(answers: Answers, suggested: Move[]): Plan {
   const { score, band } = scoreAnswers(answers);
   const moves = suggested.filter((move) => !move.onHold);
@@ -34,13 +47,10 @@ export function planNextBand(answers: Answers, suggested: Move[]): Plan {
   if (!nextBand) return { moves, ticked: [], nextBand, pointsNeeded: 0, furthest, reachable: true };
 
   const goal = bandStarts[nextBand];
-  const [shortest] = subsetsOf(moves)
-    .map((set) => ({ set, score: scoreWith(answers, set).score }))
-    .filter((option) => option.score >= goal)
-    .sort((a, b) => a.set.length - b.set.length || b.score - a.score);
+  const shortest = furthest >= goal ? fewestReaching(goal, answers, moves) : undefined;
   return {
     moves,
-    ticked: shortest?.set ?? moves,
+    ticked: shortest ?? moves,
     nextBand,
     pointsNeeded: goal - score,
     furthest,

@@ -3,7 +3,7 @@ import { sumExactly } from './hundredths';
 import { scoreWith } from './moves';
 import { scoreAnswers } from './scoring';
 
-export interface Slip {
+interface Slip {
   id: 'oneLatePayment' | 'cardsAtLimit' | 'newPayment' | 'savingsSpent';
   /** Negative. */
   points: number;

@@ -1,6 +1,6 @@
 import type { Answers } from '../domain/answers';
 import type { Assessment } from '../domain/assessment';
-import { monthsCovered, paymentsPct, percentOf, spareEachMonth } from '../domain/budget';
+import { guides, monthsCovered, paymentsPct, percentOf, spareEachMonth } from '../domain/budget';
 import { findCause } from '../domain/causes';
 import type { Caution } from '../domain/cautions';
 import type { Dimension } from '../domain/dimensions';
@@ -38,9 +38,13 @@ function figuresOf({ answers, result, currencySymbol }: Situation, wording: Word
   };
 }
 
-function moveNote(move: Move, { t }: Wording): string | undefined {
+function moveNote(move: Move, answers: Answers, { t }: Wording): string | undefined {
   if (move.onHold) return t('move.onHold');
   if (move.after) return t('move.afterTrimming');
+  if (move.id === 'startHistory' && move.needsSpare) return t('move.onlyIfNeeded');
+  if (move.id === 'lowerCardUse' && (answers.utilizationPct ?? 0) <= guides.cardUsePct) {
+    return t('move.lowerIsBetter');
+  }
   return move.points === 0 ? t('move.noPointsYet') : undefined;
 }
 
@@ -54,7 +58,8 @@ function moveKey(move: Move, answers: Answers) {
 export function createAdviceText(situation: Situation, wording: Wording) {
   const { answers, currencySymbol } = situation;
   const { t, format } = wording;
-  const figures = figuresOf(situation, wording);
+  // As `replace`, i18next reads the figures without copying them for every sentence.
+  const figures = { replace: figuresOf(situation, wording) };
 
   return {
     caution: (caution: Caution): string => t(`caution.${caution}`, figures),
@@ -73,7 +78,7 @@ export function createAdviceText(situation: Situation, wording: Wording) {
         amount: format.money(move.amount ?? 0, currencySymbol),
         cardUse: format.percent(move.changes.utilizationPct ?? 0),
       }),
-      note: moveNote(move, wording),
+      note: moveNote(move, answers, wording),
       points: format.signed(move.points),
     }),
   };

@@ -16,14 +16,16 @@ export const advice = {
     save: 'Save {{amount}} a month for six months',
     repayDebt: 'Repay an extra {{amount}} of debt within a year',
     clearDebt: 'Pay off your last {{amount}} within a year',
-    drawPension: 'Let another year of pension go by',
+    drawPension: 'Keep drawing your pension for another year',
     afterTrimming: 'After spending less',
     onHold: 'For later, once your month has money to spare',
+    onlyIfNeeded: 'Only with credit that you need anyway',
+    lowerIsBetter: 'You are within the guide, and lower is better still',
     noPointsYet: 'No points yet, but it comes first',
   },
   caution: {
     deficitWithDebt:
-      'You spend {{shortfall}} a month more than you bring in. Cover essentials first, call your lenders before a payment is missed, and look for free debt counselling.',
+      'You spend {{shortfall}} a month more than you bring in. Cover essentials first, call your lenders before the next due date, and look for free debt counselling.',
     deficitWithoutDebt:
       'You spend {{shortfall}} a month more than you bring in. Cover essentials first, call early about any bill that you cannot meet, and look for free debt and budget counselling.',
     heavyPayments:
@@ -41,7 +43,7 @@ export const advice = {
     paymentsCauseDeficit: {
       opening:
         'Your income covers your essentials, but debt payments of {{payments}} leave you {{shortfall}} short each month.',
-      week: 'Keep essentials covered, call your lenders before a payment is missed, and book free debt counselling.',
+      week: 'Keep essentials covered, call your lenders before the next due date, and book free debt counselling.',
     },
     breakingEven: {
       opening:
@@ -61,7 +63,7 @@ export const advice = {
     paymentsHalfOfIncome: {
       opening:
         'Debt payments of {{payments}} take {{paymentsPct}} of your income. Half or more is hard for anyone to keep up.',
-      week: 'Book free debt counselling, and talk to your lenders before a payment is missed.',
+      week: 'Book free debt counselling, and talk to your lenders before the next due date.',
     },
     noCardNoPayments: {
       opening:
@@ -95,8 +97,8 @@ export const advice = {
     },
     cardUseOnly: {
       opening:
-        'You use {{cardUse}} of your card limit, and the usual guide is 30% or less. Closing a paid-off card raises this share, yet can still be right for you.',
-      week: 'Set a balance alert at 30% of each limit. You do not need to carry a balance to build credit.',
+        'You use {{cardUse}} of your card limit, and the usual guide is 30% or less. If you close a paid-off card, this share goes up, but closing it can still be right for you.',
+      week: 'Pause new purchases on the card closest to its limit. You do not need to carry a balance to build credit.',
     },
     unemployed: {
       opening:
@@ -110,7 +112,7 @@ export const advice = {
     },
     temporary: {
       opening:
-        'You are {{tenure}} into a temporary job, which the formula sees as less steady. A better job resets the months here, and is still worth taking.',
+        'You are {{tenure}} into a temporary job, which the formula sees as less steady. A better job would reset the months, and is still worth taking.',
       week: 'Ask what happens when your contract ends, and keep your contracts and payslips together.',
     },
     self_employed: {
@@ -165,12 +167,12 @@ export const advice = {
     },
     mortgageSizedDebt: {
       opening:
-        'Your debt of {{debt}} is the size of a mortgage, and your savings and half of your other assets cover {{coverage}} of it. With such a debt, this figure moves slowly.',
+        'Your debt of {{debt}} equals three years of your income or more, as a mortgage often does. Your savings and half of your other assets cover {{coverage}} of it. With such a debt, this figure moves slowly.',
       week: 'If a home stands behind it, check that you counted it in other assets. Aim for a cushion of essentials, not the whole debt.',
     },
     tinyDebt: {
       opening:
-        'You owe only {{debt}}, no more than a month’s income. With {{savings}} saved, even a small debt pulls this figure down.',
+        'You owe only {{debt}}, no more than a month’s income. Until savings cover it, even a small debt pulls this figure down.',
       week: 'Ask for the exact amount that would close it, and pick a date to aim for.',
     },
     assetsNotCash: {

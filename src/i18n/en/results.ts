@@ -72,7 +72,7 @@ export const results = {
     reachable: 'The fewest moves that get there are ticked.',
     unreachable: 'A year of these moves does not get there, but it reaches {{furthest}}.',
     noMoves:
-      'No move within a year adds points on these numbers. The cards above say where to start.',
+      'No move that you can make now adds points within a year. The cards above say where to start.',
     howTo: 'Tick moves to see the estimate change. Nothing is saved.',
     together: 'Ticked moves are scored together, so the total can differ from their sum.',
     sharedMoney:

@@ -21,11 +21,13 @@ export const advice: typeof english = {
     drawPension: 'Suma un año más cobrando tu pensión',
     afterTrimming: 'Después de gastar menos',
     onHold: 'Para más adelante, cuando te sobre algo cada mes',
+    onlyIfNeeded: 'Solo con un crédito que de verdad necesites',
+    lowerIsBetter: 'Ya estás dentro de lo recomendado, y menos es aún mejor',
     noPointsYet: 'Aún no suma puntos, pero va primero',
   },
   caution: {
     deficitWithDebt:
-      'Cada mes gastas {{shortfall}} más de lo que recibes. Cubre primero lo esencial, llama a tus acreedores antes de atrasarte y busca asesoría gratuita sobre deudas.',
+      'Cada mes gastas {{shortfall}} más de lo que recibes. Cubre primero lo esencial, llama a tus acreedores antes del próximo vencimiento y busca asesoría gratuita sobre deudas.',
     deficitWithoutDebt:
       'Cada mes gastas {{shortfall}} más de lo que recibes. Cubre primero lo esencial, avisa pronto si no puedes pagar una factura y busca asesoría financiera gratuita.',
     heavyPayments:
@@ -43,7 +45,7 @@ export const advice: typeof english = {
     paymentsCauseDeficit: {
       opening:
         'Tus ingresos cubren lo esencial, pero tras pagar {{payments}} de deudas te faltan {{shortfall}} cada mes.',
-      week: 'Cubre primero lo esencial, llama a tus acreedores antes de atrasarte y pide cita en una asesoría gratuita sobre deudas.',
+      week: 'Cubre primero lo esencial, llama a tus acreedores antes del próximo vencimiento y pide cita en una asesoría gratuita sobre deudas.',
     },
     breakingEven: {
       opening:
@@ -63,7 +65,7 @@ export const advice: typeof english = {
     paymentsHalfOfIncome: {
       opening:
         'Destinas {{payments}} al mes a deudas, el {{paymentsPct}} de tus ingresos. Dedicarles la mitad o más es difícil de sostener para cualquiera.',
-      week: 'Pide cita en una asesoría gratuita sobre deudas y habla con tus acreedores antes de atrasarte.',
+      week: 'Pide cita en una asesoría gratuita sobre deudas y habla con tus acreedores antes del próximo vencimiento.',
     },
     noCardNoPayments: {
       opening:
@@ -97,8 +99,8 @@ export const advice: typeof english = {
     },
     cardUseOnly: {
       opening:
-        'Usas el {{cardUse}} del límite de tus tarjetas, y lo recomendado es el 30\u00a0% o menos. Dar de baja una tarjeta ya pagada sube ese porcentaje, pero aun así puede convenirte.',
-      week: 'Activa una alerta que te avise al llegar al 30\u00a0% de cada límite. No hace falta dejar saldo pendiente para crear historial.',
+        'Usas el {{cardUse}} del límite de tus tarjetas, y lo recomendado es el 30\u00a0% o menos. Si das de baja una tarjeta ya pagada, ese porcentaje sube, pero aun así puede convenirte.',
+      week: 'Haz una pausa en las compras con la tarjeta que esté más cerca de su límite. No hace falta dejar saldo pendiente para crear historial.',
     },
     unemployed: {
       opening:
@@ -167,12 +169,12 @@ export const advice: typeof english = {
     },
     mortgageSizedDebt: {
       opening:
-        'Tu deuda de {{debt}} es comparable a una hipoteca, y tus ahorros más la mitad de tus otros bienes cubren el {{coverage}}. Con una deuda así, esta cifra cambia despacio.',
+        'Tu deuda de {{debt}} equivale a tres años de tus ingresos o más, como suele pasar con una hipoteca. Tus ahorros más la mitad de tus otros bienes cubren el {{coverage}}. Con una deuda así, esta cifra cambia despacio.',
       week: 'Si es una hipoteca, comprueba que incluiste la vivienda en «Otros bienes». Tu meta es un colchón para lo esencial, no cubrir toda la deuda.',
     },
     tinyDebt: {
       opening:
-        'Solo debes {{debt}}, no más de lo que recibes en un mes. Con {{savings}} de ahorro, hasta una deuda pequeña baja esta cifra.',
+        'Tu deuda es de solo {{debt}}, no más de lo que recibes en un mes. Mientras tus ahorros no la cubran, hasta una deuda pequeña baja esta cifra.',
       week: 'Pregunta el monto exacto para liquidarla y ponte una fecha como meta.',
     },
     assetsNotCash: {

@@ -75,7 +75,7 @@ export const results: typeof english = {
     reachable: 'Ya está marcado el camino con menos acciones.',
     unreachable: 'Con estas acciones no llegarías en un año, pero sí subirías a {{furthest}}.',
     noMoves:
-      'Con estas cifras, ninguna acción suma puntos en un año. Los consejos de arriba te dicen por dónde empezar.',
+      'Por ahora, ninguna acción a tu alcance suma puntos en un año. Los consejos de arriba te dicen por dónde empezar.',
     howTo: 'Marca acciones y mira cómo cambia la estimación. No se guarda nada.',
     together:
       'Las acciones marcadas se calculan juntas, así que el total puede no coincidir con su suma.',
