@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { isDeepStrictEqual } from 'node:util';
 
+import { answerNames } from '../domain/answers';
 import { bands } from '../domain/bands';
+import { isValidAnswer } from '../domain/fieldRules';
 import { scoreAnswers } from '../domain/scoring';
 import { createFormats } from '../i18n/formats';
 import { emptyData, toDocument } from './document';
@@ -60,6 +62,34 @@ test('the fixture is written back byte for byte', () => {
 test('a result from another formula is kept as stored', () => {
   const result = { ...saved.assessments[0].result, score: 301, formulaVersion: 9 };
   expect(readWith(['assessments', 0, 'result'], result).data.assessments[0].result).toEqual(result);
+});
+
+test.each(['$', 'S/.', 'R$', '😀😀😀😀😀', '１', '–'])(
+  'the symbol %j, which release 1.0.0 accepted, is not damage',
+  (symbol) => expect(readWith(['assessments', 0, 'currencySymbol'], symbol).losses).toEqual([]),
+);
+
+test.each([
+  ...['', ' ', '1', '-$', '$,', 'sixsix', '\u202e$'].map((symbol) => ['currencySymbol', symbol]),
+  ['completedAt', '2027-13-45T00:00:00.000Z'],
+  ['result.debtRisk', 2.5],
+  ['result.score', 901],
+])('a record whose %s is %j is damaged', (field, value) => {
+  const { losses } = readWith(['assessments', 0, ...field.split('.')], value);
+  expect(losses).toEqual([{ kind: 'assessments', count: 1 }]);
+});
+
+test('an answer is kept exactly when the questionnaire allows it', () => {
+  const limits = [50, 80, 100, 600, 1e9].flatMap((limit) => [limit - 0.01, limit, limit + 1]);
+  const disagreements = answerNames.flatMap((name) =>
+    [...oneOfEachType, ...oddValues, ...limits, 0.07, 'student']
+      .filter((value) => {
+        const kept = readWith(['assessments', 0, 'answers', name], value).losses.length === 0;
+        return kept !== isValidAnswer(name, value);
+      })
+      .map((value) => [name, value]),
+  );
+  expect(disagreements).toEqual([]);
 });
 
 test('of two records with one id, the first is kept', () => {

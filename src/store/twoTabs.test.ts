@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createMemoryStorage } from '../testing/memoryStorage';
 import { idle, openStore, savedData, savedText } from '../testing/testStore';
