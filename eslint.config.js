@@ -1,14 +1,63 @@
 const expo = require('eslint-config-expo/flat');
 
+// Imports point down: each layer may use only those after it.
+const layers = [
+  ['navigation'],
+  ['screens'],
+  ['components'],
+  ['store', 'i18n', 'theme', 'data'],
+  ['domain'],
+];
+const zones = layers.flatMap((layer, index) =>
+  layer.flatMap((folder) =>
+    layers
+      .slice(0, index + 1)
+      .flat()
+      .filter((other) => other !== folder)
+      .map((other) => ({
+        target: `src/${folder}`,
+        from: `src/${other}`,
+        // Route types describe the screens, and carry no code.
+        except: other === 'navigation' ? ['routes.ts'] : [],
+      })),
+  ),
+);
+
+const networkApis = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource', 'RTCPeerConnection'];
+const offline = 'The app makes no network calls.';
+const tests = ['src/**/*.test.*', 'src/testing/**'];
+
 module.exports = [
-  { ignores: ['dist', '.cache', '.expo', 'test-results'] },
+  { ignores: ['**/dist', '**/.expo', '.cache', 'test-results'] },
   ...expo,
   {
     files: ['src/**', 'index.tsx'],
+    ignores: tests,
     rules: {
+      'import/no-restricted-paths': ['error', { zones }],
       'no-console': 'error',
-      'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'],
+      'no-restricted-globals': [
+        'error',
+        ...networkApis.map((name) => ({ name, message: offline })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...[...networkApis, 'sendBeacon', 'openURL'].map((property) => ({
+          property,
+          message: offline,
+        })),
+      ],
+      'no-restricted-imports': ['error', { name: 'expo/fetch', message: offline }],
     },
   },
-  { files: ['*.js', 'e2e/**', 'scripts/**'], languageOptions: { globals: { __dirname: false } } },
+  {
+    files: ['src/domain/**'],
+    ignores: tests,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^[^.]', message: 'The domain uses no library.' }] },
+      ],
+    },
+  },
 ];

@@ -16,6 +16,7 @@ export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Rout
 
 declare global {
   namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- it merges with the library's
     interface RootParamList extends Routes {}
   }
 }
