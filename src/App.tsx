@@ -1,13 +1,14 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { ThemeProvider } from 'react-native-paper';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { useOnBackground } from './components/platform/useOnBackground';
 import { BlockedLaunch } from './components/storage/BlockedLaunch';
 import { SaveFailureToast } from './components/storage/SaveFailureToast';
 import { TapShield } from './components/TapShield';
+import { WordingProvider } from './i18n/WordingProvider';
 import { Navigator } from './navigation/Navigator';
 import type { AppStore } from './store/appStore';
 import { StoreContext, useActions, useStored } from './store/storeContext';
@@ -30,14 +31,16 @@ function FailedSaves() {
 export function App({ store }: { store: AppStore }) {
   return (
     <StoreContext value={store}>
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider theme={paperTheme}>
-          <StatusBar style="light" />
-          <ErrorBoundary>
-            <Content />
-          </ErrorBoundary>
-          <FailedSaves />
-          <TapShield />
+          <WordingProvider>
+            <StatusBar style="light" />
+            <ErrorBoundary>
+              <Content />
+            </ErrorBoundary>
+            <FailedSaves />
+            <TapShield />
+          </WordingProvider>
         </ThemeProvider>
       </SafeAreaProvider>
     </StoreContext>

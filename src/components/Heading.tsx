@@ -1,6 +1,6 @@
 import { Text, type TextProps } from './Text';
 
-interface HeadingProps extends TextProps {
+export interface HeadingProps extends TextProps {
   level?: 1 | 2 | 3;
 }
 

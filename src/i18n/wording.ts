@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
+import { createContext, use } from 'react';
 
 import type { Language, Localized } from '../domain/language';
 import { createFormats } from './formats';
@@ -27,7 +27,9 @@ export type Wording = ReturnType<typeof createWording>;
 
 export const wordings: Localized<Wording> = { en: createWording('en'), es: createWording('es') };
 
+export const WordingContext = createContext(wordings.en);
+
 /** The active language's wording. The component renders again when the language changes. */
 export function useWording(): Wording {
-  return wordings[useTranslation(undefined, { i18n }).i18n.language as Language];
+  return use(WordingContext);
 }

@@ -1,38 +1,47 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createElement } from 'react';
 
+import { useAfterPaint } from '../components/platform/useAfterPaint';
 import { DisclaimerScreen } from '../screens/DisclaimerScreen';
 import { GlossaryScreen } from '../screens/GlossaryScreen';
-import { HistoryScreen } from '../screens/HistoryScreen';
 import { HomeScreen } from '../screens/HomeScreen';
-import { QuestionnaireScreen } from '../screens/QuestionnaireScreen';
 import { ResultsScreen } from '../screens/ResultsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { TermScreen } from '../screens/TermScreen';
 import { useStored } from '../store/storeContext';
 import { colors } from '../theme';
+import { loadHistoryScreen, loadQuestionnaireScreen, loadRehearsal } from './heavyParts';
 import type { Routes } from './routes';
+import { ScreenWording } from './ScreenWording';
 
 const Stack = createNativeStackNavigator<Routes>();
 const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page } };
+
+function WarmUp() {
+  return useAfterPaint() && createElement(loadRehearsal());
+}
 
 // With Metro's inline requires, a screen's module runs only when its `getComponent` is called.
 export function Navigator() {
   const accepted = useStored(({ data }) => data.settings.disclaimerAccepted);
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenWording>{children}</ScreenWording>}
+      >
         {accepted && (
           <>
             <Stack.Screen name="Home" getComponent={() => HomeScreen} />
             <Stack.Screen
               name="Questionnaire"
-              getComponent={() => QuestionnaireScreen}
+              getComponent={loadQuestionnaireScreen}
               // A back swipe belongs to the pager.
               options={{ gestureEnabled: false }}
             />
             <Stack.Screen name="Results" getComponent={() => ResultsScreen} />
-            <Stack.Screen name="History" getComponent={() => HistoryScreen} />
+            <Stack.Screen name="History" getComponent={loadHistoryScreen} />
             <Stack.Screen name="Glossary" getComponent={() => GlossaryScreen} />
             <Stack.Screen name="Term" getComponent={() => TermScreen} />
             <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
@@ -44,6 +53,7 @@ export function Navigator() {
           getComponent={() => DisclaimerScreen}
         />
       </Stack.Navigator>
+      <WarmUp />
     </NavigationContainer>
   );
 }

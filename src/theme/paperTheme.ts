@@ -1,13 +1,15 @@
-import { MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { colors } from './colors';
 
+// Every colour that the app's Paper parts read is set here, so Paper's dark theme is not loaded.
 export const paperTheme: MD3Theme = {
-  ...MD3DarkTheme,
+  ...DefaultTheme,
+  dark: true,
   // Paper's motion ignores the system's reduced-motion setting, so it is off unless a part asks.
   animation: { scale: 0 },
   colors: {
-    ...MD3DarkTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.selected,
     background: colors.field,
     surfaceVariant: colors.field,

@@ -1,4 +1,10 @@
-import { answerNames, type Answers, type EmploymentType } from '../../domain/answers';
+import {
+  answerNames,
+  answersByStep,
+  type Answers,
+  type EmploymentType,
+  type Step,
+} from '../../domain/answers';
 import { findSymbolProblem } from '../../domain/currency';
 import {
   isHidden,
@@ -20,6 +26,10 @@ export type FormValues = Record<NumberName, string> & {
 };
 
 export type FieldName = keyof FormValues;
+
+export function fieldsOf(step: Step): FieldName[] {
+  return step === 1 ? [...answersByStep[1], 'currencySymbol'] : answersByStep[step];
+}
 
 export function toFormValues(
   answers: Partial<Answers> & Partial<Record<NumberName, number | null>>,

@@ -34,7 +34,7 @@ export function TermList({ query, onClear }: { query: string; onClear: () => voi
       }
       maintainVisibleContentPosition={fromTheTop}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={padding}
+      contentContainerStyle={terms.length > 0 ? padding : undefined}
     />
   );
 }

@@ -25,3 +25,6 @@ export function describedBy(parts: { id: string; text: string }[], _invalid: boo
 export function focusControlIn(wrapper: HostInstance): void {
   moveFocusTo(wrapper);
 }
+
+/** On a phone, `focus()` does nothing to a control that is not a text field. */
+export const focusControl = moveFocusTo;

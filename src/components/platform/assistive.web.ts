@@ -24,3 +24,5 @@ export const describedBy: typeof phone.describedBy = (parts, invalid) => ({
 export const focusControlIn: typeof phone.focusControlIn = (wrapper) => {
   (wrapper as unknown as HTMLElement).querySelector('button')?.focus();
 };
+
+export const focusControl: typeof phone.focusControl = (control) => control.focus();

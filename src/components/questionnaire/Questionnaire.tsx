@@ -18,7 +18,8 @@ import { useQuestionnaire } from './useQuestionnaire';
 
 export function Questionnaire({ draft, onFinished }: { draft: Draft; onFinished: () => void }) {
   const { t } = useWording();
-  const { form, step, next, back, leave } = useQuestionnaire(draft, onFinished);
+  const { form, step, goOnFrom, back, leave } = useQuestionnaire(draft, onFinished);
+  const next = () => goOnFrom(step);
   const keyboardOpen = useKeyboardOpen();
   const close = { label: t('questionnaire.leave'), onPress: leave };
 
@@ -33,7 +34,7 @@ export function Questionnaire({ draft, onFinished }: { draft: Draft; onFinished:
           step={step}
           onNext={next}
           onBack={back}
-          renderStep={(page) => <StepPage step={page} current={page === step} onNext={next} />}
+          renderStep={(page) => <StepPage step={page} current={page === step} onDone={goOnFrom} />}
         />
         {step === 2 && <BlankCardUseReminder />}
       </FormProvider>

@@ -1,44 +1,40 @@
-import { useEffect, useRef } from 'react';
-import type { HostInstance } from 'react-native';
+import { memo, useMemo } from 'react';
 
 import type { Step } from '../../domain/answers';
 import { useWording } from '../../i18n/wording';
 import { Fields } from '../form/Fields';
 import { FormScroll } from '../form/FormScroll';
-import { Heading } from '../Heading';
+import { fieldsOf } from '../form/formValues';
+import { FocusedHeading } from '../FocusedHeading';
 import { Stack } from '../layout';
-import { afterPaint } from '../platform/afterPaint';
-import { moveFocusTo } from '../platform/assistive';
 import { Text } from '../Text';
-import { fieldsOf } from './useQuestionnaire';
 
 interface StepPageProps {
   step: Step;
   current: boolean;
-  onNext: () => void;
+  onDone: (step: Step) => void;
 }
 
-export function StepPage({ step, current, onNext }: StepPageProps) {
+export const StepPage = memo(function StepPage({ step, current, onDone }: StepPageProps) {
   const { t } = useWording();
-  const question = useRef<HostInstance>(null);
-  useEffect(() => {
-    if (current) return afterPaint(() => question.current && moveFocusTo(question.current));
-  }, [current]);
-
-  const asked = t(`steps.step${step}.question`);
+  const fields = useMemo(
+    () => <Fields names={fieldsOf(step)} onDone={() => onDone(step)} />,
+    [step, onDone],
+  );
+  const question = t(`steps.step${step}.question`);
   return (
     <FormScroll>
       <Stack>
-        <Heading
-          ref={question}
+        <FocusedHeading
+          active={current}
           variant="question"
-          aria-label={`${t('questionnaire.progress', { step })}. ${asked}`}
+          aria-label={`${t('questionnaire.progress', { step })}. ${question}`}
         >
-          {asked}
-        </Heading>
+          {question}
+        </FocusedHeading>
         <Text quiet>{t(`steps.step${step}.reason`)}</Text>
       </Stack>
-      <Fields names={fieldsOf(step)} onDone={onNext} />
+      {fields}
     </FormScroll>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { Activity, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   GestureDetector,
@@ -86,17 +86,21 @@ export function StepPager({ step, onNext, onBack, renderStep }: StepPagerProps) 
         <View testID="pager" collapsable={false} style={fill}>
           <View ref={letMouseSelectText} style={fill}>
             <Animated.View style={[fill, { width: width * steps.length }, slide]}>
-              {steps
-                .filter((page) => page === step || page === neighbour)
-                .map((page) => (
+              {steps.map((page) => (
+                // Pages out of sight are built in idle time, so that a turn has only to show one.
+                <Activity
+                  key={page}
+                  mode={page === step || page === neighbour ? 'visible' : 'hidden'}
+                >
                   <View
-                    key={page}
+                    collapsable={false}
                     {...outOfReach(page !== step)}
                     style={[styles.page, { left: (page - 1) * width, width }]}
                   >
                     {renderStep(page)}
                   </View>
-                ))}
+                </Activity>
+              ))}
             </Animated.View>
           </View>
         </View>

@@ -4,8 +4,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { steps, type Step } from '../../domain/answers';
 import { useWording } from '../../i18n/wording';
-import { radius, size, space } from '../../theme';
+import { colors, radius, size, space } from '../../theme';
 import { Column } from '../layout';
+import { useAfterPaint } from '../platform/useAfterPaint';
 import { Text } from '../Text';
 
 const moving = { animation: { scale: 1 } };
@@ -13,23 +14,28 @@ const moving = { animation: { scale: 1 } };
 export function StepProgress({ step }: { step: Step }) {
   const { t } = useWording();
   const progress = t('questionnaire.progress', { step });
+  const theme = useReducedMotion() ? undefined : moving;
+  // The fill fades in anyway, so the step need not wait for it.
+  const painted = useAfterPaint();
   return (
     <Column gap="sm" style={styles.progress}>
       <Text variant="label" quiet testID="step">
         {progress}
       </Text>
-      <View style={styles.bar}>
-        <ProgressBar
-          aria-label={progress}
-          aria-valuemin={0}
-          aria-valuemax={steps.length}
-          aria-valuenow={step}
-          aria-busy={false}
-          progress={step / steps.length}
-          theme={useReducedMotion() ? undefined : moving}
-          style={styles.bar}
-          fillStyle={styles.bar}
-        />
+      <View style={[styles.bar, styles.track]}>
+        {painted && (
+          <ProgressBar
+            aria-label={progress}
+            aria-valuemin={0}
+            aria-valuemax={steps.length}
+            aria-valuenow={step}
+            aria-busy={false}
+            progress={step / steps.length}
+            theme={theme}
+            style={styles.bar}
+            fillStyle={styles.bar}
+          />
+        )}
       </View>
     </Column>
   );
@@ -38,4 +44,5 @@ export function StepProgress({ step }: { step: Step }) {
 const styles = StyleSheet.create({
   progress: { paddingBottom: space.sm },
   bar: { borderRadius: radius.pill, height: size.bar },
+  track: { backgroundColor: colors.field },
 });

@@ -1,21 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { answersByStep, steps, type Step } from '../../domain/answers';
+import { steps, type Step } from '../../domain/answers';
 import type { Draft } from '../../domain/assessment';
 import { areComplete } from '../../domain/fieldRules';
 import { useWording } from '../../i18n/wording';
 import { useActions } from '../../store/storeContext';
-import { findProblem, readAnswers, readSymbol, type FieldName } from '../form/formValues';
+import { fieldsOf, findProblem, readAnswers, readSymbol } from '../form/formValues';
 import { useAnswersForm } from '../form/useAnswersForm';
 import { afterPaint } from '../platform/afterPaint';
 import { useOnBackground } from '../platform/useOnBackground';
 import { useSystemBack } from '../platform/useSystemBack';
-
-export function fieldsOf(step: Step): FieldName[] {
-  return step === 1 ? [...answersByStep[1], 'currencySymbol'] : answersByStep[step];
-}
 
 /** The wizard's rules: when a step may be left, and when the draft is saved. */
 export function useQuestionnaire(draft: Draft, onFinished: () => void) {
@@ -23,17 +19,16 @@ export function useQuestionnaire(draft: Draft, onFinished: () => void) {
   const { language } = useWording();
   const { saveDraft, completeDraft } = useActions();
   const form = useAnswersForm(draft);
+  const { getValues, trigger } = form;
   const [step, setStep] = useState(draft.currentStep);
 
-  const current = () => ({
-    answers: readAnswers(form.getValues(), language),
-    currencySymbol: readSymbol(form.getValues('currencySymbol')) ?? draft.currencySymbol,
-  });
-  const save = () => saveDraft({ id: draft.id, currentStep: step, ...current() });
-
-  function goTo(target: Step) {
-    Keyboard.dismiss();
-    setStep(target);
+  function save() {
+    saveDraft({
+      id: draft.id,
+      currentStep: step,
+      answers: readAnswers(getValues(), language),
+      currencySymbol: readSymbol(getValues('currencySymbol')) ?? draft.currencySymbol,
+    });
   }
 
   function leave() {
@@ -42,28 +37,34 @@ export function useQuestionnaire(draft: Draft, onFinished: () => void) {
   }
 
   function back() {
+    Keyboard.dismiss();
     const previous = steps[steps.indexOf(step) - 1];
-    if (previous) goTo(previous);
+    if (previous) setStep(previous);
     else leave();
   }
 
-  function next() {
-    const unfinished = (candidate: Step) =>
-      fieldsOf(candidate).some((name) => findProblem(name, form.getValues(), language));
-    if (unfinished(step)) return void form.trigger(fieldsOf(step), { shouldFocus: true });
+  // It takes its step, so that it stays the same function and a turn rebuilds no page.
+  const goOnFrom = useCallback(
+    (from: Step) => {
+      const values = getValues();
+      const unfinished = (candidate: Step) =>
+        fieldsOf(candidate).some((name) => findProblem(name, values, language));
+      if (unfinished(from)) return void trigger(fieldsOf(from), { shouldFocus: true });
+      Keyboard.dismiss();
 
-    // From the last step, an earlier one that has lost an answer comes first.
-    const following = steps[steps.indexOf(step) + 1] ?? steps.find(unfinished);
-    if (following) {
-      if (following < step) void form.trigger(fieldsOf(following));
-      return goTo(following);
-    }
-    const { answers, currencySymbol } = current();
-    if (!areComplete(answers)) return;
-    Keyboard.dismiss();
-    completeDraft(draft.id, answers, currencySymbol);
-    onFinished();
-  }
+      // From the last step, an earlier one that has lost an answer comes first.
+      const following = steps[steps.indexOf(from) + 1] ?? steps.find(unfinished);
+      if (following) {
+        if (following < from) void trigger(fieldsOf(following));
+        return setStep(following);
+      }
+      const answers = readAnswers(values, language);
+      if (!areComplete(answers)) return;
+      completeDraft(draft.id, answers, values.currencySymbol.trim());
+      onFinished();
+    },
+    [getValues, trigger, language, completeDraft, draft.id, onFinished],
+  );
 
   const saveNow = useEffectEvent(save);
   // After the paint, because a long history makes the write slow.
@@ -72,5 +73,5 @@ export function useQuestionnaire(draft: Draft, onFinished: () => void) {
   useOnBackground(save);
   useSystemBack(back);
 
-  return { form, step, next, back, leave };
+  return { form, step, goOnFrom, back, leave };
 }

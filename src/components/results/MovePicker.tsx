@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 
 import type { Assessment } from '../../domain/assessment';
 import { scoreWith, type Move } from '../../domain/moves';
@@ -24,12 +24,14 @@ export function MovePicker({ assessment: { answers, result }, plan, text }: Move
     (move: Move) => setTicked((before) => toggleMove(move, before, plan.moves)),
     [plan],
   );
-  const preview = scoreWith(answers, ticked);
+  const preview = useMemo(() => scoreWith(answers, ticked), [answers, ticked]);
+  // The tick and the score show first; the chart's slower redraw follows.
+  const charted = useDeferredValue(preview);
 
   return (
     <>
       <Card>
-        <Radar scores={preview} reference={result} maxWidth={288} testID="plan-radar" />
+        <Radar scores={charted} reference={result} maxWidth={288} testID="plan-radar" />
         <Text variant="caption" quiet centered>
           {t('preview.dashed')}
         </Text>

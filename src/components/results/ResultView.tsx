@@ -1,5 +1,4 @@
 import Info from 'lucide-react-native/icons/info';
-import { startTransition, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Assessment } from '../../domain/assessment';
@@ -7,7 +6,7 @@ import { useWording } from '../../i18n/wording';
 import { space } from '../../theme';
 import { Header } from '../Header';
 import { Note } from '../Note';
-import { afterPaint } from '../platform/afterPaint';
+import { useAfterPaint } from '../platform/useAfterPaint';
 import { Gauge } from '../score/Gauge';
 import { HeroPage } from '../score/HeroPage';
 import { MetricCards } from '../score/MetricCards';
@@ -35,8 +34,7 @@ export function ResultView({ assessment, previous }: ResultViewProps) {
   const { result } = assessment;
 
   // The first view is painted before the long page beneath it is built.
-  const [wholePage, setWholePage] = useState(false);
-  useEffect(() => afterPaint(() => startTransition(() => setWholePage(true))), []);
+  const wholePage = useAfterPaint();
 
   const hero = (
     <>

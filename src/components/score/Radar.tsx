@@ -64,7 +64,12 @@ interface RadarProps {
   testID: string;
 }
 
-export function Radar({ scores, reference, maxWidth = 360, testID }: RadarProps) {
+export const Radar = memo(function Radar({
+  scores,
+  reference,
+  maxWidth = 360,
+  testID,
+}: RadarProps) {
   const { t } = useWording();
   const spoken = (values: DimensionScores) => ({
     scores: dimensions.map((name) => `${t(`dimension.${name}`)} ${values[name]}`).join(', '),
@@ -116,7 +121,7 @@ export function Radar({ scores, reference, maxWidth = 360, testID }: RadarProps)
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chart: { alignSelf: 'center', aspectRatio: box.width / box.height, width: '100%' },

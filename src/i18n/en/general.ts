@@ -48,7 +48,6 @@ export const general = {
   home: {
     empty: 'No assessments yet',
     emptyLead: 'Five short steps, about two minutes.',
-    openResult: 'Latest result: {{score}}, {{band}}, {{date}}',
     seeResult: 'See why, and what to do',
     start: 'Start assessment',
     resume: 'Resume draft',
@@ -72,7 +71,6 @@ export const general = {
   },
   history: {
     title: 'History',
-    row: '{{score}}, {{band}}, {{date}}',
     deleteRow: 'Delete {{score}} from {{date}}',
     deleteTitle: 'Delete this assessment?',
     deleteMessage:

@@ -52,7 +52,6 @@ export const general: typeof english = {
   home: {
     empty: 'Aún no hay evaluaciones',
     emptyLead: 'Cinco pasos breves, unos dos minutos.',
-    openResult: 'Último resultado: {{score}}, {{band}}, {{date}}',
     seeResult: 'Ver por qué y qué hacer',
     start: 'Empezar evaluación',
     resume: 'Continuar borrador',
@@ -77,7 +76,6 @@ export const general: typeof english = {
   },
   history: {
     title: 'Historial',
-    row: '{{score}}, {{band}}, {{date}}',
     deleteRow: 'Eliminar {{score}} del {{date}}',
     deleteTitle: '¿Eliminar esta evaluación?',
     deleteMessage:
