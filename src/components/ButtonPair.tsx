@@ -1,11 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { space } from '../theme';
 import { Button, type ButtonProps } from './Button';
+import { useLargeText } from './platform/useLargeText';
 
 /** Two equal pills, side by side unless the system's text is large. */
 export function ButtonPair({ left, right }: { left: ButtonProps; right: ButtonProps }) {
-  const sideBySide = useWindowDimensions().fontScale < 1.3;
+  const sideBySide = !useLargeText();
   return (
     <View style={[styles.pair, sideBySide && styles.row]}>
       <Button kind="secondary" {...left} style={sideBySide && styles.half} />

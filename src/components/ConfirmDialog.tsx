@@ -1,11 +1,11 @@
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { Modal, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Modal as PaperModal } from 'react-native-paper';
 
 import { useWording } from '../i18n/wording';
 import { colors, radius, space } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { ButtonPair } from './ButtonPair';
-import { Heading } from './Heading';
+import { FocusedHeading } from './FocusedHeading';
 import { Stack } from './layout';
 import { TapShield } from './TapShield';
 import { Text } from './Text';
@@ -28,6 +28,8 @@ interface ConfirmDialogProps {
 export function ConfirmDialog(props: ConfirmDialogProps) {
   const { title, message, confirmLabel, onConfirm, onClose, alternative } = props;
   const { t } = useWording();
+  // On iOS, Paper puts `width` and `maxWidth` on different layers of the card.
+  const width = Math.min(400, useWindowDimensions().width - 2 * space.md);
   const closeThen = (action: () => void) => () => {
     onClose();
     action();
@@ -48,11 +50,11 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
         onDismiss={onClose}
         overlayAccessibilityLabel={t('action.close')}
         style={styles.margins}
-        contentContainerStyle={styles.dialog}
+        contentContainerStyle={[styles.dialog, { width }]}
       >
         <ScrollView contentContainerStyle={styles.content}>
           <Stack>
-            <Heading>{title}</Heading>
+            <FocusedHeading>{title}</FocusedHeading>
             <Text quiet>{message}</Text>
           </Stack>
           {alternative ? (
@@ -78,8 +80,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     borderRadius: radius.card,
     maxHeight: '100%',
-    maxWidth: 400,
-    width: '100%',
   },
   content: { gap: space.lg, padding: space.lg },
 });

@@ -10,7 +10,7 @@ function CrashMessage({ onGoHome }: { onGoHome: () => void }) {
   return (
     <Screen>
       <EmptyState title={t('crash.title')} message={t('crash.message')}>
-        <Button label={t('action.goHome')} onPress={onGoHome} />
+        <Button testID="go-home" label={t('action.goHome')} onPress={onGoHome} />
       </EmptyState>
     </Screen>
   );

@@ -22,7 +22,6 @@ export function MenuRow({ icon, title, caption, onPress, destructive, testID }: 
   return (
     <Tappable
       leadsAway
-      aria-label={title}
       accessibilityHint={caption}
       onPress={onPress}
       testID={testID}
@@ -33,7 +32,7 @@ export function MenuRow({ icon, title, caption, onPress, destructive, testID }: 
         <Text variant="strong" color={color}>
           {title}
         </Text>
-        <Text variant="caption" quiet>
+        <Text variant="caption" quiet aria-hidden>
           {caption}
         </Text>
       </View>

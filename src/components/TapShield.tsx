@@ -28,5 +28,5 @@ export function TapShield() {
     const timer = setTimeout(() => useShield.setState({ press: null }), doubleTapMs);
     return () => clearTimeout(timer);
   }, [press]);
-  return press && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+  return press && <View testID="tap-shield" collapsable={false} style={StyleSheet.absoluteFill} />;
 }

@@ -11,8 +11,14 @@ export interface TextProps extends ComponentProps<typeof NativeText> {
   centered?: boolean;
 }
 
-// Text that is already huge grows less with the system's font size, so that words stay whole.
-const maxGrowth: Partial<Record<keyof typeof typeScale, number>> = { score: 1.4, question: 1.4 };
+// Text that is already large grows less with the system's font size, so that words stay whole.
+const maxGrowth: Partial<Record<keyof typeof typeScale, number>> = {
+  score: 1.4,
+  question: 1.4,
+  metric: 1.4,
+  title: 1.4,
+  cardTitle: 1.7,
+};
 
 export function Text({ variant = 'body', color, quiet, centered, style, ...rest }: TextProps) {
   return (

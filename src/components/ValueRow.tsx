@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Row } from './layout';
+import { useLargeText } from './platform/useLargeText';
 import { Text } from './Text';
 
 interface ValueRowProps {
@@ -11,9 +12,10 @@ interface ValueRowProps {
 }
 
 export function ValueRow({ label, value, color, testID }: ValueRowProps) {
+  const largeText = useLargeText();
   return (
     <Row accessible style={styles.row}>
-      <Text quiet style={styles.label}>
+      <Text quiet style={[styles.label, largeText && styles.ownLine]}>
         {label}
       </Text>
       <Text variant="strong" color={color} testID={testID} style={styles.value}>
@@ -26,5 +28,6 @@ export function ValueRow({ label, value, color, testID }: ValueRowProps) {
 const styles = StyleSheet.create({
   row: { flexWrap: 'wrap', rowGap: 0 },
   label: { flexBasis: '45%', flexGrow: 1 },
+  ownLine: { flexBasis: '100%' },
   value: { marginLeft: 'auto', textAlign: 'right' },
 });

@@ -3,16 +3,18 @@ import { useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { cardUsePct } from '../../domain/budget';
+import type { Language } from '../../domain/language';
 import { useWording } from '../../i18n/wording';
 import { colors, space } from '../../theme';
 import { Card } from '../layout';
+import { afterPaint } from '../platform/afterPaint';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { numberOrNull, type FormValues } from './formValues';
 import { NumberField } from './NumberField';
 import { useFormValues } from './useAnswersForm';
 
-function workOut(values: FormValues, language: 'en' | 'es') {
+function workOut(values: FormValues, language: Language) {
   const balance = numberOrNull('cardBalance', values, language);
   const limit = numberOrNull('cardLimit', values, language);
   if (balance === null || limit === null) return null;
@@ -62,7 +64,10 @@ export function CardUseHelper() {
       <Tappable
         testID="card-helper"
         aria-expanded={open}
-        onPress={() => setOpen(!open)}
+        onPress={() => {
+          setOpen(!open);
+          if (!open) afterPaint(() => setFocus('cardBalance'));
+        }}
         style={styles.toggle}
       >
         <Text style={styles.link}>{t(open ? 'cardHelper.close' : 'cardHelper.open')}</Text>

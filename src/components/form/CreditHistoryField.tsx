@@ -1,4 +1,8 @@
+import { useImperativeHandle, useRef } from 'react';
+import type { HostInstance } from 'react-native';
+
 import { useWording } from '../../i18n/wording';
+import { focusControl } from '../platform/assistive';
 import { Segmented } from '../Segmented';
 import { Field } from './Field';
 import { useChoiceField } from './useChoiceField';
@@ -6,13 +10,17 @@ import { useChoiceField } from './useChoiceField';
 export function CreditHistoryField() {
   const { t } = useWording();
   const { value, choose, focusTarget, frame } = useChoiceField('hasCreditHistory');
+  const firstOption = useRef<HostInstance>(null);
+  useImperativeHandle(focusTarget, () => ({
+    focus: () => firstOption.current && focusControl(firstOption.current),
+  }));
   return (
     <Field {...frame}>
       {(spoken) => (
         <Segmented
           {...spoken}
           testID="hasCreditHistory"
-          firstOptionRef={focusTarget}
+          firstOptionRef={firstOption}
           invalid={frame.error !== undefined}
           value={value}
           onChange={choose}

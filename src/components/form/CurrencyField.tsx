@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { commonCurrencySymbols, findSymbolProblem } from '../../domain/currency';
 import { describeSymbolProblem } from '../../i18n/fieldText';
@@ -6,6 +6,7 @@ import { useWording } from '../../i18n/wording';
 import { colors } from '../../theme';
 import { Choice } from '../Choice';
 import { Row } from '../layout';
+import { useLargeText } from '../platform/useLargeText';
 import { Text } from '../Text';
 import { TextBox } from '../TextBox';
 import { Field } from './Field';
@@ -15,6 +16,8 @@ export function CurrencyField({ returnKey }: { returnKey: ReturnKey }) {
   const wording = useWording();
   const { t } = wording;
   const { text, setText, focused, flagged, input } = useTypedField('currencySymbol', returnKey);
+  const largeText = useLargeText();
+  const oneRow = useWindowDimensions().width >= 375 && !largeText;
   const problem = findSymbolProblem(text.trim());
   const error =
     problem && (flagged || text.trim() !== '')
@@ -44,7 +47,7 @@ export function CurrencyField({ returnKey }: { returnKey: ReturnKey }) {
                 label={symbol}
                 selected={symbol === text.trim()}
                 onPress={() => setText(symbol)}
-                style={styles.choice}
+                style={[styles.choice, oneRow ? styles.inOneRow : styles.inTwoRows]}
               />
             ))}
           </Row>
@@ -61,5 +64,7 @@ export function CurrencyField({ returnKey }: { returnKey: ReturnKey }) {
 const styles = StyleSheet.create({
   own: { width: 112 },
   choices: { flexWrap: 'wrap' },
-  choice: { backgroundColor: colors.field, flexBasis: 44, flexGrow: 1, maxWidth: 96 },
+  choice: { backgroundColor: colors.field },
+  inOneRow: { flex: 1 },
+  inTwoRows: { width: '24%' },
 });

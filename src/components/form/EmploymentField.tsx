@@ -53,7 +53,8 @@ export function EmploymentField() {
             testID="employmentType"
             props={{
               ...spoken,
-              role: 'button',
+              // React Native's TouchableOpacity drops `role`.
+              accessibilityRole: 'button',
               'aria-label': `${frame.label}: ${shown}`,
               'aria-expanded': open,
             }}

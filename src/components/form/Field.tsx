@@ -32,7 +32,7 @@ export function Field({ name, label, hint, error, fix, active, children }: Field
     if (!active) return;
     keepInView(field.current);
     return () => keepInView(null);
-  }, [active, error, keepInView]);
+  }, [active, keepInView]);
 
   const termId = answerTerms[name];
   const parts = [
@@ -40,7 +40,12 @@ export function Field({ name, label, hint, error, fix, active, children }: Field
     { id: `${id}hint`, text: hint },
   ];
   return (
-    <View ref={field} collapsable={false} style={styles.field}>
+    <View
+      ref={field}
+      collapsable={false}
+      onLayout={() => active && keepInView(field.current)}
+      style={styles.field}
+    >
       <Row>
         <Text variant="strong" style={fill}>
           {label}

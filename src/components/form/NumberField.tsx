@@ -63,6 +63,8 @@ export function NumberField({ name, label, returnKey, onTyped }: NumberFieldProp
     >
       {(spoken) => (
         <TextBox
+          // iOS labels the bar above its number pad only once.
+          key={language}
           {...spoken}
           {...input}
           error={error !== undefined}

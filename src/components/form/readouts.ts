@@ -11,6 +11,11 @@ interface Readout {
 
 type WriteReadouts = (answers: Partial<Answers>, symbol: string, wording: Wording) => Readout[];
 
+export function spareReadout(spare: number, symbol: string, { t, format }: Wording): Readout {
+  const label = t(spare < 0 ? 'readout.shortEachMonth' : 'readout.leftEachMonth');
+  return { label, value: format.money(Math.abs(spare), symbol) };
+}
+
 /** The running figures shown under each field, from the answers that are valid so far. */
 export const readoutsUnder: Partial<Record<FieldName, WriteReadouts>> = {
   monthlyExpenses({ monthlyIncome, monthlyExpenses }, symbol, { t, format }) {
@@ -26,13 +31,9 @@ export const readoutsUnder: Partial<Record<FieldName, WriteReadouts>> = {
     }
     const { t, format } = wording;
     const amounts = { monthlyIncome, monthlyExpenses, monthlyDebtPayments };
-    const left = spareEachMonth(amounts);
     return [
       { label: t('readout.paymentsShare'), value: format.share(paymentsPct(amounts)) },
-      {
-        label: t(left < 0 ? 'readout.shortEachMonth' : 'readout.leftEachMonth'),
-        value: format.money(Math.abs(left), symbol),
-      },
+      spareReadout(spareEachMonth(amounts), symbol, wording),
     ];
   },
 

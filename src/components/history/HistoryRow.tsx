@@ -1,5 +1,6 @@
 import GaugeIcon from 'lucide-react-native/icons/gauge';
 import Trash from 'lucide-react-native/icons/trash';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Assessment } from '../../domain/assessment';
@@ -20,8 +21,8 @@ interface HistoryRowProps {
 
 export function HistoryRow({ assessment, onOpen, onDelete }: HistoryRowProps) {
   const { t, format } = useWording();
+  const held = useRef(false);
   const { score, band } = assessment.result;
-  const bandName = t(`band.${band}`);
   const date = `${format.date(assessment.completedAt)}, ${format.time(assessment.completedAt)}`;
   return (
     // Keyed, or a recycled row would keep another's swipe.
@@ -31,14 +32,21 @@ export function HistoryRow({ assessment, onOpen, onDelete }: HistoryRowProps) {
           <Tappable
             leadsAway
             testID="history-row"
-            aria-label={t('history.row', { score, band: bandName, date })}
             onPress={unlessSwiping(onOpen)}
-            onLongPress={unlessSwiping(onDelete)}
+            onLongPress={unlessSwiping(() => {
+              held.current = true;
+              onDelete();
+            })}
+            onTouchEnd={(event) => {
+              // Or a browser would turn the lifted finger into a tap on the dialog now under it.
+              if (held.current) event.preventDefault();
+              held.current = false;
+            }}
             style={styles.open}
           >
             <IconDisc icon={GaugeIcon} color={bandColors[band]} />
             <View style={fill}>
-              <Text variant="strong">{bandName}</Text>
+              <Text variant="strong">{t(`band.${band}`)}</Text>
               <Text variant="caption" quiet>
                 {date}
               </Text>

@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { colors, radius, space } from '../../theme';
@@ -26,7 +26,8 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
       renderRightActions={renderBin}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => {
-        swiping.current = true;
+        // A phone cancels the press itself, and a cancelled swipe never reports its close.
+        swiping.current = Platform.OS === 'web';
       }}
       onSwipeableWillOpen={() => {
         onDelete();

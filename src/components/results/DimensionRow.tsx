@@ -7,6 +7,7 @@ import { useWording } from '../../i18n/wording';
 import { colors, radius, size, space, strengthColors } from '../../theme';
 import { Disclosure } from '../Disclosure';
 import { fill, Row, Stack } from '../layout';
+import { useLargeText } from '../platform/useLargeText';
 import { Text } from '../Text';
 import { DimensionWorking } from './DimensionWorking';
 
@@ -19,13 +20,14 @@ interface DimensionRowProps {
 
 export function DimensionRow({ dimension, assessment, previous, working }: DimensionRowProps) {
   const { t, format } = useWording();
+  const largeText = useLargeText();
   const value = assessment.result[dimension];
   const strength = strengthOf(value);
   const change = previous && value - previous.result[dimension];
 
   const summary = (
-    <Row>
-      <Text variant="strong" style={fill}>
+    <Row style={largeText && styles.wrapping}>
+      <Text variant="strong" style={largeText ? styles.ownLine : fill}>
         {t(`dimension.${dimension}`)}
       </Text>
       <Text variant="caption" quiet style={styles.whole}>
@@ -66,6 +68,8 @@ export function DimensionRow({ dimension, assessment, previous, working }: Dimen
 }
 
 const styles = StyleSheet.create({
+  wrapping: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
+  ownLine: { flexBasis: '100%' },
   whole: { flexShrink: 0 },
   value: { minWidth: 28, textAlign: 'right' },
   track: { backgroundColor: colors.field, borderRadius: radius.pill, height: size.bar },

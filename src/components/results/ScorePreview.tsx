@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Result } from '../../domain/scoring';
 import { useWording } from '../../i18n/wording';
 import { colors } from '../../theme';
 import { fill, Row, Stack } from '../layout';
+import { useLargeText } from '../platform/useLargeText';
 import { BandPill } from '../score/BandPill';
 import { Gauge } from '../score/Gauge';
 import { SweepingMount } from '../score/SweepingMount';
@@ -14,17 +14,17 @@ interface ScorePreviewProps {
   saved: Result;
   preview: Result;
   testID: string;
-  children?: ReactNode;
 }
 
 /** A score that is not the saved one, and says so. */
-export function ScorePreview({ saved, preview, testID, children }: ScorePreviewProps) {
+export function ScorePreview({ saved, preview, testID }: ScorePreviewProps) {
   const { t } = useWording();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const largeText = useLargeText();
   const { score, band } = preview;
   return (
     <Row gap="md">
-      {fontScale < 1.3 && (
+      {!largeText && (
         <Gauge score={score} band={band} width={width < 360 ? 84 : 120} Mount={SweepingMount} />
       )}
       <Stack gap="hair" style={[fill, styles.figures]}>
@@ -46,7 +46,6 @@ export function ScorePreview({ saved, preview, testID, children }: ScorePreviewP
           </Text>
         </Text>
         <BandPill band={band} testID={`${testID}-band`} />
-        {children}
       </Stack>
     </Row>
   );

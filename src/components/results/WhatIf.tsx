@@ -11,7 +11,7 @@ import { numberOrNull, toFormValues } from '../form/formValues';
 import { useAnswersForm, useFormValues } from '../form/useAnswersForm';
 import { Header } from '../Header';
 import { Heading } from '../Heading';
-import { Column } from '../layout';
+import { Pinned } from '../Pinned';
 import { Screen } from '../Screen';
 import { Text } from '../Text';
 import { loanNames, WhatIfPreview } from './WhatIfPreview';
@@ -34,9 +34,9 @@ export function WhatIf({ assessment }: { assessment: Assessment }) {
   return (
     <Screen withKeyboard header={<Header title={t('whatIf.title')} withSettings />}>
       <FormProvider {...form}>
-        <Column>
+        <Pinned>
           <WhatIfPreview assessment={assessment} />
-        </Column>
+        </Pinned>
         <FormScroll>
           <Text quiet>{t('whatIf.lead')}</Text>
           <Heading>{t('whatIf.loan')}</Heading>

@@ -10,6 +10,7 @@ import { labelOf } from '../../i18n/fieldText';
 import { useWording } from '../../i18n/wording';
 import { colors, space } from '../../theme';
 import { findProblem, numberOrNull, readAnswers } from '../form/formValues';
+import { spareReadout } from '../form/readouts';
 import { useFormValues } from '../form/useAnswersForm';
 import { Card, Row } from '../layout';
 import { Text } from '../Text';
@@ -34,6 +35,7 @@ export function WhatIfPreview({ assessment }: { assessment: Assessment }) {
   // The saved figures hold the card's size, unseen, so that the form does not jump while typing.
   const shown = tried || assessment.answers;
   const spare = spareEachMonth(shown);
+  const left = spareReadout(spare, assessment.currencySymbol, wording);
 
   return (
     <Card testID="what-if-preview" style={styles.card}>
@@ -45,8 +47,7 @@ export function WhatIfPreview({ assessment }: { assessment: Assessment }) {
             {format.share(paymentsPct(shown))}
           </Text>
           <Text variant="caption" color={spare < 0 ? colors.error : undefined}>
-            {t(spare < 0 ? 'readout.shortEachMonth' : 'readout.leftEachMonth')}:{' '}
-            {format.money(Math.abs(spare), assessment.currencySymbol)}
+            {left.label}: {left.value}
           </Text>
         </Row>
       </View>
@@ -63,7 +64,7 @@ export function WhatIfPreview({ assessment }: { assessment: Assessment }) {
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: space.xs, paddingVertical: space.sm },
+  card: { paddingVertical: space.sm },
   figures: { gap: space.xs },
   unseen: { opacity: 0 },
   ratios: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },

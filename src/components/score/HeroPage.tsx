@@ -11,7 +11,7 @@ export function HeroPage({ hero, children }: { hero: ReactNode; children: ReactN
   const paddingBottom = useSafeAreaInsets().bottom + space.lg;
   return (
     <ScrollView contentContainerStyle={styles.page}>
-      <View style={styles.hero}>
+      <View testID="hero" style={styles.hero}>
         <Glow />
         {hero}
       </View>

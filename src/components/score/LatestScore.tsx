@@ -15,14 +15,12 @@ export function LatestScore({
   assessment: Assessment;
   onOpen: () => void;
 }) {
-  const { t, format } = useWording();
+  const { t } = useWording();
   const { score, band } = assessment.result;
-  const date = format.date(assessment.completedAt);
   return (
     <Tappable
       leadsAway
       testID="open-latest"
-      aria-label={t('home.openResult', { score, band: t(`band.${band}`), date })}
       accessibilityHint={t('home.seeResult')}
       onPress={onOpen}
       style={styles.latest}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Assessment } from '../../domain/assessment';
 import { useWording } from '../../i18n/wording';
+import { space } from '../../theme';
 import { Row } from '../layout';
 import { Text } from '../Text';
 import { BandPill } from './BandPill';
@@ -31,5 +32,5 @@ export function ScoreLine({ assessment, testIDPrefix = '', trailing }: ScoreLine
 }
 
 const styles = StyleSheet.create({
-  details: { flexWrap: 'wrap', justifyContent: 'center' },
+  details: { flexWrap: 'wrap', justifyContent: 'center', paddingHorizontal: space.md },
 });

@@ -15,7 +15,7 @@ export function BlockedLaunch({ reason }: { reason: 'unreadable' | 'newer' }) {
   return (
     <Screen>
       <EmptyState title={t(`storage.${reason}.title`)} message={t(`storage.${reason}.message`)}>
-        <Button label={t('action.retry')} onPress={load} />
+        <Button testID="retry" label={t('action.retry')} onPress={load} />
         <Button
           kind="secondary"
           label={t('settings.deleteAll')}

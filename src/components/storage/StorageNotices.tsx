@@ -1,17 +1,14 @@
-import { NavigationContext } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { use, useCallback, useSyncExternalStore } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { useWording, type Wording } from '../../i18n/wording';
 import type { Loss } from '../../store/readDocument';
 import { useActions, useStored } from '../../store/storeContext';
-import { space } from '../../theme';
 import { Alert } from '../Alert';
 import { Button } from '../Button';
 import { ButtonPair } from '../ButtonPair';
-import { Column } from '../layout';
 import { Note } from '../Note';
+import { Pinned } from '../Pinned';
+import { useOnTop } from '../platform/useOnTop';
 
 function describeLosses(losses: Loss[], { t, format }: Wording): string {
   const sentences = losses.map((loss) =>
@@ -23,16 +20,6 @@ function describeLosses(losses: Loss[], { t, format }: Wording): string {
   return [...sentences, ...(nothingKept ? [] : [t('storage.restKept')])].join(' ');
 }
 
-/** Unlike `useIsFocused`, this also works outside the navigator. */
-function useOnTop(): boolean {
-  const navigation = use(NavigationContext);
-  const subscribe = useCallback(
-    (notify: () => void) => navigation?.addListener('state', notify) ?? (() => {}),
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-}
-
 function Notices() {
   const wording = useWording();
   const { t } = wording;
@@ -42,28 +29,26 @@ function Notices() {
   if (!useOnTop()) return null;
 
   return (
-    <ScrollView style={styles.notices}>
-      <Column gap="sm" style={styles.column}>
-        {losses.length > 0 && (
-          <Note icon={TriangleAlert} testID="notice">
-            <Alert>{describeLosses(losses, wording)}</Alert>
-            <Button kind="secondary" label={t('action.dismiss')} onPress={actions.dismissLosses} />
-          </Note>
-        )}
-        {failedDeletion && (
-          <Note icon={TriangleAlert} testID="deletion-notice">
-            <Alert>{t(`storage.deleteFailed.${failedDeletion}`)}</Alert>
-            <ButtonPair
-              left={{ label: t('action.close'), onPress: actions.dismissFailedDeletion }}
-              right={{
-                label: t('action.retry'),
-                onPress: failedDeletion === 'record' ? actions.save : actions.deleteEverything,
-              }}
-            />
-          </Note>
-        )}
-      </Column>
-    </ScrollView>
+    <Pinned>
+      {losses.length > 0 && (
+        <Note icon={TriangleAlert} testID="notice">
+          <Alert>{describeLosses(losses, wording)}</Alert>
+          <Button kind="secondary" label={t('action.dismiss')} onPress={actions.dismissLosses} />
+        </Note>
+      )}
+      {failedDeletion && (
+        <Note icon={TriangleAlert} testID="deletion-notice">
+          <Alert>{t(`storage.deleteFailed.${failedDeletion}`)}</Alert>
+          <ButtonPair
+            left={{ label: t('action.close'), onPress: actions.dismissFailedDeletion }}
+            right={{
+              label: t('action.retry'),
+              onPress: failedDeletion === 'record' ? actions.save : actions.deleteEverything,
+            }}
+          />
+        </Note>
+      )}
+    </Pinned>
   );
 }
 
@@ -72,8 +57,3 @@ export function StorageNotices() {
   const any = useStored((state) => state.losses.length > 0 || state.failedDeletion !== null);
   return any && <Notices />;
 }
-
-const styles = StyleSheet.create({
-  notices: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
-  column: { paddingVertical: space.sm },
-});
