@@ -1,163 +1,130 @@
-const { test: base, expect } = require('@playwright/test');
-const {
-  assessmentOf,
-  documentOf,
-  mockUp,
-  storageKey,
-  workedExample,
-} = require('./support/documents');
-
-const test = base.extend({
-  // Finds a visible element by test id, and fails the test on any error or outside request.
-  app: async ({ page, baseURL }, run) => {
-    const faults = [];
-    page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
-    page.on('pageerror', (error) => faults.push(error.message));
-    page.on(
-      'request',
-      (request) => new URL(request.url()).origin !== baseURL && faults.push(request.url()),
-    );
-    await page.goto('/');
-    await run((id) => page.getByTestId(id).filter({ visible: true }));
-    expect(faults).toEqual([]);
-  },
-});
-
-async function begin(app) {
-  await app('accept').click();
-  await app('start').click();
-}
-
-/** Answers from step 1, pressing Next after each of the first `steps` steps. */
-async function answer(app, changes = {}, steps = 5) {
-  const answers = { ...workedExample.answers, ...changes };
-  const fill = async (...names) => {
-    for (const name of names) await app(name).fill(String(answers[name]));
-  };
-  const pages = [
-    () => fill('monthlyIncome', 'monthlyExpenses'),
-    () => fill('monthlyDebtPayments', 'totalDebt', 'utilizationPct'),
-    async () => {
-      await app('employmentType').click();
-      await app(`employmentType-${answers.employmentType}`).click();
-      if (answers.employmentType === 'unemployed') await expect(app('monthsInJob')).toHaveCount(0);
-      else await fill('monthsInJob');
-    },
-    async () => {
-      await app(`hasCreditHistory-${answers.hasCreditHistory ? 'yes' : 'no'}`).click();
-      if (answers.hasCreditHistory) await fill('creditYears', 'latePayments12m');
-      else await expect(app('creditYears')).toHaveCount(0);
-    },
-    () => fill('liquidSavings', 'otherAssets'),
-  ];
-  await begin(app);
-  for (const page of pages.slice(0, steps)) {
-    await page();
-    await app('next').click();
-  }
-}
-
-async function storeTwo(page) {
-  const text = JSON.stringify(
-    documentOf({ assessments: [assessmentOf(workedExample), assessmentOf(mockUp, 1)] }),
-  );
-  await page.evaluate((entry) => localStorage.setItem(...entry), [storageKey, text]);
-  await page.reload();
-}
-const stored = (page) => page.evaluate((key) => JSON.parse(localStorage.getItem(key)), storageKey);
+const { documentOf, draftAt, twoAssessments } = require('./support/documents');
+const { expect, test } = require('./support/test');
 
 test.describe('on a Spanish device', () => {
   test.use({ locale: 'es-MX' });
-  test('a fresh install shows the disclaimer, then an empty Home', async ({ app, page }) => {
-    await expect(app('accept')).toHaveText('Entiendo');
-    await app('accept').click();
+  test('a fresh install shows the disclaimer in its language, then an empty Home', async ({
+    app,
+    page,
+  }) => {
+    await app.launch();
+    await app.button('Entiendo').click();
     await expect(page.getByText('Aún no hay evaluaciones')).toBeVisible();
+    await page.reload();
+    await expect(app.find('start')).toBeVisible();
   });
 });
 
-test('income is required', async ({ app }) => {
-  await begin(app);
-  await app('monthlyIncome').fill('0');
-  await app('next').click();
-  await expect(app('error-monthlyIncome')).toHaveText('Enter an income above 0');
-  await expect(app('step')).toHaveText('Step 1 of 5');
+test('an income of 0 is refused and the step stays', async ({ app }) => {
+  await app.answer({ monthlyIncome: 0 }, 1);
+  await expect(app.find('error-monthlyIncome')).toHaveText('Enter an income above 0');
+  await app.expectStep(1);
 });
 
-test('utilisation of 120 is refused', async ({ app }) => {
-  await answer(app, { utilizationPct: 120 }, 2);
-  await expect(app('error-utilizationPct')).toBeVisible();
-  await expect(app('step')).toHaveText('Step 2 of 5');
+test('a utilisation of 120 is refused', async ({ app }) => {
+  await app.answer({ utilizationPct: 120 }, 2);
+  await expect(app.find('error-utilizationPct')).toContainText('0 to 100');
+  await expect(app.find('utilizationPct')).toHaveValue('120');
+  await app.expectStep(2);
 });
 
-test('the worked example scores 749, offline', async ({ app, context }) => {
-  await app('accept').waitFor();
-  await context.setOffline(true);
-  await answer(app);
-  await expect(app('score')).toHaveText('749');
-  await expect(app('band')).toHaveText('Good');
-  await expect(app(/^dimension-/)).toHaveText(['100', '65', '84', '80', '40']);
-});
-
-test('no history, no job and no debt give 20, 0 and 100', async ({ app }) => {
-  await answer(app, { employmentType: 'unemployed', hasCreditHistory: false, totalDebt: 0 });
-  await expect(app(/^dimension-/)).toHaveText(['100', '65', '0', '20', '100']);
-});
-
-test('a draft resumes at its step', async ({ app, page }) => {
-  await answer(app, {}, 2);
-  await page.reload();
-  await page.getByRole('button', { name: 'Resume draft' }).click();
-  await expect(app('step')).toHaveText('Step 3 of 5');
-  await app('back').click();
-  await expect(app('totalDebt')).toHaveValue('10,000.00');
-});
-
-test('a language switch reaches Results underneath', async ({ app }) => {
-  await answer(app);
-  await app('open-settings').click();
-  await app('language-es').click();
-  await app('leave').click();
-  await expect(app('band')).toHaveText('Bueno');
-  await expect(app('advice-assetCoverage-low')).toContainText('4.000,00');
-});
-
-for (const [language, query, definition] of [
-  ['en', 'APR', 'yearly cost'],
-  ['es', 'TAE', 'tasa anual'],
+for (const [liquidSavings, coverage, score, band] of [
+  [2000, '40', '749', 'Good'],
+  [3000, '50', '755', 'Excellent'],
 ]) {
-  test(`the glossary finds ${query}`, async ({ app }) => {
-    await app(`language-${language}`).click();
-    await app('accept').click();
-    await app('open-glossary').click();
-    await app('glossary-search').fill(query);
-    await app('glossary-row')
-      .filter({ hasText: new RegExp(`^${query}`) })
-      .click();
-    await expect(app('term-definition')).toContainText(definition);
+  test(`the worked example with savings of ${liquidSavings} scores ${score}`, async ({ app }) => {
+    await app.answer({ liquidSavings });
+    await expect(app.find('score')).toHaveText(score);
+    await expect(app.find('band')).toHaveText(band);
+    await expect(app.find(/^dimension-/)).toHaveText(['100', '65', '84', '80', coverage]);
   });
 }
 
-test('deleting one assessment leaves the other', async ({ app, page }) => {
-  await storeTwo(page);
-  await app('open-history').click();
-  await page.getByRole('button', { name: /^Delete 604/ }).click();
-  await app('confirm').click();
-  await expect(app('history-row')).toHaveCount(1);
-  await app('leave').click();
-  await expect(app('latest-score')).toHaveText('749');
-  expect((await stored(page)).assessments).toEqual([assessmentOf(workedExample)]);
+test('no history and no job hide their fields and give 20 and 0', async ({ app }) => {
+  await app.answer({ employmentType: 'unemployed', hasCreditHistory: false });
+  await expect(app.find('dimension-creditHistory')).toHaveText('20');
+  await expect(app.find('dimension-jobStability')).toHaveText('0');
 });
 
-test('deleting all data keeps only the language', async ({ app, page }) => {
-  await storeTwo(page);
-  await app('open-settings').click();
-  await app('language-es').click();
-  await app('delete-all').click();
-  await app('confirm').click();
-  await expect(app('accept')).toHaveText('Entiendo');
-  expect(await stored(page)).toMatchObject({
-    settings: { language: 'es' },
+test('no debt gives an asset coverage of 100', async ({ app }) => {
+  await app.answer({ totalDebt: 0 });
+  await expect(app.find('dimension-assetCoverage')).toHaveText('100');
+});
+
+test('a draft resumes at its step after a force-close', async ({ app, page }) => {
+  await app.answer({}, 2);
+  await app.expectStep(3);
+  await page.reload();
+  await app.button('Resume draft').click();
+  await app.expectStep(3);
+  await app.press('back');
+  await expect(app.find('totalDebt')).toHaveValue('10,000.00');
+  await app.press('back');
+  await expect(app.find('monthlyIncome')).toHaveValue('3,000.00');
+});
+
+test('a language switch changes the labels, advice and numbers of Results', async ({ app }) => {
+  await app.answer();
+  await expect(app.find('advice-assetCoverage-low')).toContainText('$4,000.00');
+  await app.press('open-settings', 'language-es', 'leave');
+  await expect(app.find('band')).toHaveText('Bueno');
+  await expect(app.find('advice-assetCoverage-low')).toContainText('$4.000,00');
+  await expect(app.find('advice-assetCoverage-low')).toContainText('Esta semana');
+});
+
+test('the glossary finds APR, then TAE, and defines it in the active language', async ({ app }) => {
+  await app.launch(documentOf());
+  for (const [language, query, definition] of [
+    ['en', 'APR', 'yearly cost'],
+    ['es', 'TAE', 'tasa anual'],
+  ]) {
+    await app.press('open-settings', `language-${language}`, 'leave', 'open-glossary');
+    await app.fill({ 'glossary-search': query });
+    await app
+      .find('glossary-row')
+      .filter({ hasText: new RegExp(`^${query}`) })
+      .click();
+    await expect(app.find('term-definition')).toContainText(definition);
+    await app.press('leave', 'leave');
+  }
+});
+
+test('deleting one assessment leaves the other, on Home and in storage', async ({ app, page }) => {
+  await app.launch(documentOf({ assessments: twoAssessments }));
+  await app.press('open-history');
+  await page.getByRole('button', { name: /^Delete 604/ }).click();
+  await app.press('confirm');
+  await expect(app.find('history-row')).toHaveCount(1);
+  await app.press('leave');
+  await expect(app.find('latest-score')).toHaveText('749');
+  await app.expectStored().toEqual(documentOf({ assessments: [twoAssessments[0]] }));
+});
+
+test('deleting all data leaves the language and nothing else', async ({ app, page }) => {
+  await app.launch(documentOf({ assessments: twoAssessments, draft: draftAt(3) }));
+  await app.press('open-settings', 'language-es', 'delete-all', 'confirm');
+  await expect(app.find('accept')).toHaveText('Entiendo');
+  await app.expectStored().toEqual({
+    version: 1,
+    settings: { language: 'es', disclaimerAccepted: false, currencySymbol: '$' },
     assessments: [],
     draft: null,
   });
+  await app.press('accept', 'open-history');
+  await expect(page.getByRole('alert')).toHaveText('Aún no hay evaluaciones');
+});
+
+test('in airplane mode the whole flow works', async ({ app, page, context }) => {
+  // A phone has the app's files already; a browser has them once the first screen is up.
+  app.launch = async () => {
+    await page.goto('/');
+    await app.find('accept').waitFor();
+    await context.setOffline(true);
+  };
+  await app.answer();
+  await expect(app.find('score')).toHaveText('749');
+  await app.press('done', 'open-history');
+  await expect(app.find('history-row')).toHaveCount(1);
+  await app.press('leave', 'open-glossary', 'glossary-row');
+  await expect(app.find('term-definition')).not.toBeEmpty();
 });

@@ -2,7 +2,7 @@ const cases = require('../../src/testing/cases/scoring.json');
 
 const storageKey = 'credit-health-assessment';
 const workedExample = cases[0];
-const mockUp = cases[2];
+const fairProfile = cases[2];
 
 /** A stored record for one of the scoring cases, completed `index` hours into 2026. */
 function assessmentOf({ answers, expected }, index = 0, overrides = {}) {
@@ -37,12 +37,15 @@ function documentOf({ language = 'en', assessments = [], draft = null } = {}) {
   return { version: 1, settings, assessments, draft };
 }
 
-/** The cases in turn, ending on the mock-up's profile. */
+/** The cases in turn, ending on the fair profile. */
 function historyOf(count) {
   return Array.from({ length: count }, (_, index) =>
-    assessmentOf(index === count - 1 ? mockUp : cases[index % cases.length], index),
+    assessmentOf(index === count - 1 ? fairProfile : cases[index % cases.length], index),
   );
 }
+
+/** The worked example (749), then the fair profile (604). */
+const twoAssessments = [assessmentOf(workedExample), assessmentOf(fairProfile, 1)];
 
 module.exports = {
   assessmentOf,
@@ -50,7 +53,8 @@ module.exports = {
   documentOf,
   draftAt,
   historyOf,
-  mockUp,
+  fairProfile,
   storageKey,
+  twoAssessments,
   workedExample,
 };

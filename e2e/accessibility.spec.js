@@ -1,0 +1,31 @@
+const { AxeBuilder } = require('@axe-core/playwright');
+const { allowFontScale, doubleText } = require('./support/largeText');
+const { findBrokenText, findSmallTargets } = require('./support/layoutChecks');
+const { sceneNames, showScene } = require('./support/scenes');
+const { expect, test } = require('./support/test');
+
+const wcag22AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+async function findViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).withTags(wcag22AA).analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+for (const language of ['en', 'es']) {
+  test.describe(`in ${language}, 320 wide`, () => {
+    test.use({ locale: language, viewport: { width: 320, height: 640 }, reducedMotion: 'reduce' });
+
+    for (const name of sceneNames) {
+      test(`${name}: axe, touch targets, and whole text up to 200%`, async ({ app, page }) => {
+        await allowFontScale(page);
+        await showScene(app, name, language);
+        await expect(page.locator('html')).toHaveAttribute('lang', language);
+        expect.soft(await findViolations(page)).toEqual([]);
+        expect.soft(await page.evaluate(findSmallTargets)).toEqual([]);
+        expect.soft(await page.evaluate(findBrokenText)).toEqual([]);
+        await doubleText(page);
+        await expect.poll(() => page.evaluate(findBrokenText)).toEqual([]);
+      });
+    }
+  });
+}

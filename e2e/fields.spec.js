@@ -1,0 +1,118 @@
+const { documentOf, draftAt } = require('./support/documents');
+const { expect, test } = require('./support/test');
+
+async function openStep(app, step, answers) {
+  await app.launch(documentOf({ draft: draftAt(step, answers) }));
+  await app.press('start');
+}
+
+test('a pasted amount is shown as it was understood', async ({ app }) => {
+  await openStep(app, 1, {});
+  await app.fill({ monthlyIncome: ' € 1.234,50 ', monthlyExpenses: '1000' });
+  await expect(app.find('monthlyIncome')).toHaveValue('1,234.50');
+  await expect(app.find('readout-monthlyExpenses')).toContainText('$234.50');
+});
+
+test('an ambiguous amount stays as typed, with a one-tap fix', async ({ app }) => {
+  await openStep(app, 1);
+  await app.fill({ monthlyIncome: '1.234' });
+  await app.press('next');
+  await expect(app.find('error-monthlyIncome')).toContainText('could mean 1,234');
+  await expect(app.find('monthlyIncome')).toHaveValue('1.234');
+  await app.button('Use 1,234').click();
+  await expect(app.find('monthlyIncome')).toHaveValue('1,234.00');
+  await expect(app.find('error-monthlyIncome')).toHaveCount(0);
+});
+
+test('Next works straight from a field with a figure just typed', async ({ app }) => {
+  await openStep(app, 1);
+  await app.fill({ monthlyIncome: 'abc' });
+  await app.press('next');
+  await app.fill({ monthlyIncome: '5000' });
+  await app.press('next');
+  await app.expectStep(2);
+});
+
+test('the first error takes the focus and describes its field', async ({ app }) => {
+  await openStep(app, 2, {});
+  await app.fill({ monthlyDebtPayments: 0 });
+  await app.press('next');
+  await expect(app.find('totalDebt')).toBeFocused();
+  await expect(app.find('totalDebt')).toHaveAttribute('aria-invalid', 'true');
+  await expect(app.find('totalDebt')).toHaveAccessibleDescription(/^Enter 0 if none What is left/);
+});
+
+test('answers that contradict each other get a note and still pass', async ({ app }) => {
+  await openStep(app, 2);
+  await app.fill({ totalDebt: 0 });
+  await expect(app.find('note-paymentsWithoutDebt')).toBeVisible();
+  await app.press('next');
+  await app.expectStep(3);
+});
+
+test('the helper works out card use, and stops at the limit', async ({ app }) => {
+  await openStep(app, 2);
+  await app.press('card-helper');
+  await app.fill({ cardBalance: 620, cardLimit: '1,000' });
+  await expect(app.find('utilizationPct')).toHaveValue('62');
+  await app.fill({ cardBalance: 1200 });
+  await expect(app.find('utilizationPct')).toHaveValue('100');
+});
+
+test('months are worded for the employment type and echoed in years', async ({ app }) => {
+  await openStep(app, 3);
+  await app.press('employmentType', 'employmentType-retired');
+  await app.fill({ monthsInJob: 26 });
+  await expect(app.find('monthsInJob')).toHaveAccessibleName('Months drawing your pension');
+  await expect(app.find('readout-monthsInJob')).toContainText('2 years and 2 months');
+});
+
+test('a hidden field keeps its text, and is stored as 0', async ({ app }) => {
+  await openStep(app, 4);
+  await app.press('hasCreditHistory-no', 'hasCreditHistory-yes');
+  await expect(app.find('creditYears')).toHaveValue('6');
+  await app.fill({ creditYears: 'many' });
+  await app.press('hasCreditHistory-no', 'next');
+  await app
+    .expectStored()
+    .toMatchObject({ draft: { currentStep: 5, answers: { creditYears: 0 } } });
+});
+
+test('the currency symbol stands beside each amount, as plain text', async ({ app }) => {
+  await openStep(app, 1);
+  await app.press('currencySymbol-S/');
+  await expect(app.find('readout-monthlyExpenses')).toContainText('S/ 1,500.00');
+  await app.fill({ currencySymbol: '<b>' });
+  await app.press('next', 'next', 'next', 'next', 'next', 'show-answers');
+  await expect(app.find('answer-totalDebt')).toHaveText('<b> 10,000.00');
+});
+
+test('a language switch in mid-step keeps each value and each mistake', async ({ app }) => {
+  await openStep(app, 2);
+  await app.fill({ monthlyDebtPayments: '1,234', totalDebt: '12x', utilizationPct: '12.5' });
+  await app.press('open-settings', 'language-es', 'leave');
+  await expect(app.find('monthlyDebtPayments')).toHaveValue('1.234,00');
+  await expect(app.find('utilizationPct')).toHaveValue('12,5');
+  await expect(app.find('totalDebt')).toHaveValue('12x');
+  await expect(app.find('error-totalDebt')).toContainText('1.234,50');
+});
+
+test('a term opens from a field, and Back loses nothing', async ({ app }) => {
+  await openStep(app, 2);
+  await app.fill({ totalDebt: '12x' });
+  await app.press('term-utilisation');
+  await expect(app.find('term-name')).toContainText(/utilisation/i);
+  await app.press('leave');
+  await expect(app.find('totalDebt')).toHaveValue('12x');
+});
+
+test('the field in use and Next stay in view when a keyboard takes the room', async ({
+  app,
+  page,
+}) => {
+  await openStep(app, 2);
+  await app.find('utilizationPct').focus();
+  await page.setViewportSize({ width: 390, height: 420 });
+  await expect(app.find('utilizationPct')).toBeInViewport({ ratio: 1 });
+  await expect(app.find('next')).toBeInViewport({ ratio: 1 });
+});

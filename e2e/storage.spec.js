@@ -1,0 +1,127 @@
+const { App } = require('./support/App');
+const { documentOf, draftAt, twoAssessments } = require('./support/documents');
+const { expect, test } = require('./support/test');
+
+const two = documentOf({ assessments: twoAssessments });
+
+test('Settings says what is stored, and discards the draft alone', async ({ app }) => {
+  await app.launch({ ...two, draft: draftAt(3) });
+  await app.press('open-settings');
+  await expect(app.find('stored-assessments')).toHaveText('2');
+  await expect(app.find('stored-draft')).toHaveText('Step 3 of 5');
+  await app.press('discard-draft', 'confirm');
+  await expect(app.find('stored-draft')).toHaveText('None');
+  await app.expectStored().toEqual(two);
+});
+
+test('corrupt data resets the app, with a notice', async ({ app, page }) => {
+  await app.launch('{"version":1,"sett');
+  await expect(page.getByRole('alert')).toContainText('the app has been reset');
+  await app.button('Dismiss').click();
+  await app.press('accept');
+  await expect(app.find('notice')).toHaveCount(0);
+});
+
+test('a damaged record is counted in the user’s language, and the rest kept', async ({ app }) => {
+  await app.launch(documentOf({ language: 'es', assessments: [twoAssessments[0], { id: 1 }] }));
+  await expect(app.find('notice')).toContainText(/1 evaluación/);
+  await expect(app.find('latest-score')).toHaveText('749');
+});
+
+test('newer data is left alone until the user deletes it', async ({ app, page }) => {
+  const newer = { ...two, version: 2 };
+  await app.launch(newer);
+  await app.button('Retry').click();
+  await expect(page.getByRole('alert')).toHaveText('Your data needs a newer app');
+  expect(await app.stored()).toEqual(newer);
+  await app.button('Delete all data').click();
+  await app.press('confirm', 'accept');
+  await app.expectStored().toEqual(documentOf());
+});
+
+test('a failed read overwrites nothing, and Retry opens the data', async ({ app, page }) => {
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function failUntilMended(key) {
+      if (!window.mended) throw new Error('Busy');
+      return getItem.call(this, key);
+    };
+  });
+  await app.launch(two);
+  await expect(page.getByRole('alert')).toHaveText('Could not read your data');
+  await page.evaluate(() => (window.mended = true));
+  await app.button('Retry').click();
+  await expect(app.find('latest-score')).toHaveText('604');
+});
+
+test('a failed write shows the toast, and the next change saves it all', async ({ app, page }) => {
+  await app.launch(documentOf({ draft: draftAt(5) }));
+  await app.press('start');
+  await app.breakStorage('setItem');
+  await app.press('next');
+  await expect(
+    page.getByRole('alert').getByText('Could not save; free some space'),
+  ).toBeInViewport();
+  await expect(app.find('score')).toHaveText('749');
+  await app.breakStorage();
+  await app.press('retake');
+  await app.expectStored().toHaveProperty('assessments.0.result.score', 749);
+});
+
+test('a failed delete says so, and Retry finishes it', async ({ app }) => {
+  await app.launch(two);
+  await app.press('open-history');
+  await app.breakStorage('setItem');
+  await app.press('history-delete', 'confirm');
+  await expect(app.find('deletion-notice')).toContainText('still stored on this device');
+  await app.breakStorage();
+  await app.button('Retry').click();
+  await expect(app.find('deletion-notice')).toHaveCount(0);
+  await app.expectStored().toHaveProperty('assessments', [twoAssessments[0]]);
+});
+
+test('Delete all data works on full storage, and never claims what it did not do', async ({
+  app,
+}) => {
+  await app.launch(two);
+  await app.press('open-settings');
+  await app.breakStorage('setItem', 'removeItem');
+  await app.press('delete-all', 'confirm');
+  await expect(app.find('deletion-notice')).toContainText('your data is still on this device');
+  await expect(app.find('stored-assessments')).toHaveText('2');
+  await app.breakStorage('setItem');
+  await app.button('Retry').click();
+  await expect(app.find('accept')).toBeVisible();
+  expect(await app.rawStorage()).toBe('');
+});
+
+test('two tabs take up each other’s writes', async ({ app, context }) => {
+  await app.launch({ ...two, draft: draftAt(5) });
+  await app.press('open-latest');
+  const other = new App(await context.newPage());
+  await other.launch();
+  await other.press('start', 'next', 'done', 'open-history');
+  await other.page.getByRole('button', { name: /^Delete 604/ }).click();
+  await other.press('confirm');
+
+  await expect(app.page.getByText('This assessment has been deleted.')).toBeVisible();
+  await app.button('Go to Home').click();
+  await app.press('open-settings', 'language-es');
+  await expect(other.page.getByRole('heading', { name: 'Historial' })).toBeVisible();
+  await app.expectStored().toMatchObject({
+    assessments: [{ result: { score: 749 } }, { id: draftAt(5).id }],
+  });
+});
+
+test('a screen that throws offers a way Home, and the data is untouched', async ({ app, page }) => {
+  await app.launch(two);
+  await page.evaluate(() => {
+    Intl.Collator = undefined;
+  });
+  await app.press('open-glossary');
+  await expect(page.getByRole('alert')).toHaveText('Something went wrong');
+  await app.button('Go to Home').click();
+  await expect(app.find('latest-score')).toHaveText('604');
+  expect(await app.stored()).toEqual(two);
+  expect(app.faults.splice(0).join()).toContain('Collator');
+});

@@ -1,0 +1,35 @@
+/** react-native-web fixes `fontScale` at 1. Call this before the launch to let a test set it. */
+function allowFontScale(page) {
+  return page.route('**/index-*.js', async (route) => {
+    const bundle = await (await route.fetch()).text();
+    const body = bundle.replaceAll('fontScale:1,', 'fontScale:window.fontScale??1,');
+    await route.fulfill({ body, contentType: 'text/javascript; charset=utf-8' });
+  });
+}
+
+function growText() {
+  const sizes = [...document.querySelectorAll('[dir=auto], input')].map((element) => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    return { element, size: parseFloat(fontSize), line: parseFloat(lineHeight) };
+  });
+  for (const { element, size, line } of sizes) {
+    // The limits that `Text` sets, which only a phone applies.
+    const growth = size >= 22 ? 1.4 : size >= 18 ? 1.7 : 2;
+    for (const { style } of [element, ...element.querySelectorAll('span')]) {
+      style.fontSize = `${size * growth}px`;
+      style.lineHeight = `${line * growth}px`;
+    }
+  }
+}
+
+/** Stands in for a phone's 200% text setting. */
+async function doubleText(page) {
+  await page.evaluate(() => {
+    window.fontScale = 2;
+    visualViewport.dispatchEvent(new Event('resize'));
+    return new Promise(requestAnimationFrame);
+  });
+  await page.evaluate(growText);
+}
+
+module.exports = { allowFontScale, doubleText };
