@@ -21,6 +21,10 @@
       #root {
         display: flex;
       }
+      /* As on a phone, an icon keeps its size in a crowded row. */
+      svg {
+        flex-shrink: 0;
+      }
       :focus-visible {
         outline: 2px solid #fdc53b;
         outline-offset: 2px;
