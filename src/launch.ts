@@ -1,4 +1,3 @@
-import { uuid } from 'expo';
 import { loadAsync as loadFonts } from 'expo-font';
 
 import { describePage } from './components/platform/assistive';
@@ -6,6 +5,7 @@ import type { Language } from './domain/language';
 import { deviceLanguages } from './i18n/deviceLanguages';
 import { i18n, pickLanguage } from './i18n/i18n';
 import { createAppStore, type AppStore } from './store/appStore';
+import { newId } from './store/newId';
 import { onOutsideWrite } from './store/otherTabs';
 import type { Storage } from './store/storage';
 import { fontFiles } from './theme/fontFiles';
@@ -20,7 +20,7 @@ export function launch(storage: Storage): AppStore {
   // Begun now, the fonts load while the rest starts. `App` waits for them and meets any failure.
   loadFonts(fontFiles).catch(() => {});
   const deviceLanguage = pickLanguage(deviceLanguages());
-  const store = createAppStore({ storage, deviceLanguage, newId: () => uuid.v4() });
+  const store = createAppStore({ storage, deviceLanguage, newId });
   speak(deviceLanguage);
   store.state.subscribe(({ data: { settings } }) => {
     if (settings.language !== i18n.language) speak(settings.language);

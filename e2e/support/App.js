@@ -10,7 +10,7 @@ class App {
   }
 
   /** Opens the app over `stored`: a document, raw text, or nothing for a fresh install. */
-  async launch(stored) {
+  async launch(stored, url = '/') {
     if (stored) {
       const text = typeof stored === 'string' ? stored : JSON.stringify(stored);
       await this.page.addInitScript(
@@ -21,7 +21,7 @@ class App {
         [storageKey, text],
       );
     }
-    await this.page.goto('/');
+    await this.page.goto(url);
   }
 
   find(id) {

@@ -1,0 +1,29 @@
+const { expect, test } = require('@playwright/test');
+const { App } = require('./support/App');
+const { documentOf } = require('./support/documents');
+
+test('dist runs from a subfolder of a plain HTTP site', async ({ page }) => {
+  // Every request is answered here, from dist/; none reaches a network.
+  const site = 'http://static.test/apps/credit/';
+  const outside = [];
+  await page.route('**', (route) => {
+    const url = route.request().url();
+    if (url.startsWith(site)) {
+      return route.fulfill({ path: `dist/${url.slice(site.length) || 'index.html'}` });
+    }
+    outside.push(url);
+    return route.abort();
+  });
+
+  const app = new App(page);
+  await app.launch(documentOf(), site);
+  await app.press('start');
+  await app.expectStep(1);
+  await app.expectStored().toHaveProperty('draft.id', expect.stringMatching(/^[\da-f-]{36}$/));
+  expect(await page.evaluate(() => [...document.fonts].map(({ status }) => status))).toEqual([
+    'loaded',
+    'loaded',
+    'loaded',
+  ]);
+  expect(outside).toEqual([]);
+});
