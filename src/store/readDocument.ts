@@ -7,7 +7,7 @@ export type Loss =
   | { kind: 'everything' | 'history' | 'draft' | 'settings' }
   | { kind: 'assessments'; count: number };
 
-export type Reading = { newer: true } | { newer: false; data: UserData; losses: Loss[] };
+type Reading = { newer: true } | { newer: false; data: UserData; losses: Loss[] };
 
 function parseJson(text: string): unknown {
   try {

@@ -1,10 +1,8 @@
-import { answerNames, employmentTypes, steps } from '../domain/answers';
+import { answerNames, steps } from '../domain/answers';
 import type { Assessment, Draft } from '../domain/assessment';
 import { bands, maxScore, minScore } from '../domain/bands';
-import { isValidAnswer, numberRules, type NumberRule } from '../domain/fieldRules';
-
-// Every assessment is checked before the first screen, so those checks are spelt out: a loop over
-// names, or a call to another module for each field, would slow a launch with a long history.
+import { dimensions } from '../domain/dimensions';
+import { areComplete, isValidAnswer } from '../domain/fieldRules';
 
 type Unchecked = Record<string, unknown>;
 
@@ -29,7 +27,7 @@ function isWithin(value: unknown, low: number, high: number): boolean {
 }
 
 function isWholeWithin(value: unknown, low: number, high: number): boolean {
-  return typeof value === 'number' && value >= low && value <= high && value % 1 === 0;
+  return Number.isInteger(value) && isWithin(value, low, high);
 }
 
 const yearFirst = /^\d{4}-/;
@@ -50,44 +48,11 @@ function hasSoundBase(record: Unchecked): boolean {
 
 const isText = (value: unknown) => typeof value === 'string';
 
-function obeys(value: unknown, rule: NumberRule): boolean {
-  if (typeof value !== 'number') return value === null && rule.optional === true;
-  const scale = rule.whole ? 1 : 100;
-  return (
-    (rule.aboveZero ? value > 0 : value >= 0) &&
-    value <= rule.max &&
-    Math.round(value * scale) / scale === value
-  );
-}
-
-function areAnswers(answers: unknown): boolean {
-  const rules = numberRules;
-  return (
-    isObject(answers) &&
-    obeys(answers.monthlyIncome, rules.monthlyIncome) &&
-    obeys(answers.monthlyExpenses, rules.monthlyExpenses) &&
-    obeys(answers.monthlyDebtPayments, rules.monthlyDebtPayments) &&
-    obeys(answers.totalDebt, rules.totalDebt) &&
-    obeys(answers.utilizationPct, rules.utilizationPct) &&
-    obeys(answers.monthsInJob, rules.monthsInJob) &&
-    obeys(answers.creditYears, rules.creditYears) &&
-    obeys(answers.latePayments12m, rules.latePayments12m) &&
-    obeys(answers.liquidSavings, rules.liquidSavings) &&
-    obeys(answers.otherAssets, rules.otherAssets) &&
-    isOneOf(employmentTypes, answers.employmentType) &&
-    typeof answers.hasCreditHistory === 'boolean'
-  );
-}
-
 /** Shape and range only: another formula's result need not agree with today's. */
 function isResult(result: unknown): boolean {
   return (
     isObject(result) &&
-    isWholeWithin(result.incomeCapacity, 0, 100) &&
-    isWholeWithin(result.debtRisk, 0, 100) &&
-    isWholeWithin(result.jobStability, 0, 100) &&
-    isWholeWithin(result.creditHistory, 0, 100) &&
-    isWholeWithin(result.assetCoverage, 0, 100) &&
+    dimensions.every((dimension) => isWholeWithin(result[dimension], 0, 100)) &&
     isWithin(result.weighted, 0, 100) &&
     isWholeWithin(result.score, minScore, maxScore) &&
     isOneOf(bands, result.band) &&
@@ -103,7 +68,8 @@ export function isAssessment(record: unknown): record is Assessment {
     hasSoundBase(record) &&
     record.status === 'completed' &&
     isTimestamp(record.completedAt) &&
-    areAnswers(record.answers) &&
+    isObject(record.answers) &&
+    areComplete(record.answers) &&
     isResult(record.result)
   );
 }
