@@ -1,5 +1,6 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
+import { Dimensions } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -12,8 +13,15 @@ import { WordingProvider } from './i18n/WordingProvider';
 import { Navigator } from './navigation/Navigator';
 import type { AppStore } from './store/appStore';
 import { StoreContext, useActions, useStored } from './store/storeContext';
+import { colors } from './theme';
 import { fontFiles } from './theme/fontFiles';
 import { paperTheme } from './theme/paperTheme';
+
+// Without a first guess nothing renders until the insets are measured. A browser offers none.
+const initialMetrics = initialWindowMetrics ?? {
+  frame: { x: 0, y: 0, ...Dimensions.get('window') },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
 
 function Content() {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
@@ -31,7 +39,7 @@ function FailedSaves() {
 export function App({ store }: { store: AppStore }) {
   return (
     <StoreContext value={store}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <SafeAreaProvider initialMetrics={initialMetrics} style={{ backgroundColor: colors.page }}>
         <ThemeProvider theme={paperTheme}>
           <WordingProvider>
             <StatusBar style="light" />

@@ -12,21 +12,21 @@ import { ScreenTitle } from './ScreenTitle';
 
 interface HeaderProps {
   title: string;
-  /** A close button, in place of the back arrow. */
-  close?: { label: string; onPress: () => void };
+  /** Makes the back arrow a close button. */
+  closeLabel?: string;
   withSettings?: boolean;
 }
 
-export function Header({ title, close, withSettings }: HeaderProps) {
+export function Header({ title, closeLabel, withSettings }: HeaderProps) {
   const navigation = useNavigation();
   const { t } = useWording();
-  const back = { label: t('action.back'), onPress: () => navigation.goBack() };
   return (
     <Column gap="hair" style={styles.header}>
       <IconButton
         testID="leave"
-        icon={close ? X : ArrowLeft}
-        {...(close ?? back)}
+        icon={closeLabel ? X : ArrowLeft}
+        label={closeLabel ?? t('action.back')}
+        onPress={() => navigation.goBack()}
         style={styles.leave}
       />
       <ScreenTitle style={fill}>{title}</ScreenTitle>

@@ -5,7 +5,7 @@ import { TextInput } from 'react-native-paper';
 import { colors, radius, size, space, typeScale } from '../theme';
 import { Row } from './layout';
 
-export interface TextBoxProps extends ComponentProps<typeof TextInput> {
+interface TextBoxProps extends ComponentProps<typeof TextInput> {
   leading?: ReactNode;
   trailing?: ReactNode;
 }

@@ -1,17 +1,15 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Clock from 'lucide-react-native/icons/clock';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useDeferredValue } from 'react';
 
 import { Stack } from '../components/layout';
 import { MenuRow } from '../components/MenuRow';
 import { HeroPage } from '../components/score/HeroPage';
-import { LatestScore } from '../components/score/LatestScore';
-import { MetricCards } from '../components/score/MetricCards';
-import { NoScoreYet } from '../components/score/NoScoreYet';
+import { HomeHero } from '../components/score/HomeHero';
 import { Screen } from '../components/Screen';
 import { StartButtons } from '../components/StartButtons';
 import { Wordmark } from '../components/Wordmark';
-import { findComparable } from '../domain/assessment';
 import { useWording } from '../i18n/wording';
 import type { ScreenProps } from '../navigation/routes';
 import { useStored } from '../store/storeContext';
@@ -19,28 +17,13 @@ import { useStored } from '../store/storeContext';
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { t, format } = useWording();
   const assessments = useStored(({ data }) => data.assessments);
-  const latest = assessments.at(-1);
   const count = assessments.length;
-
-  const hero = latest ? (
-    <>
-      <LatestScore
-        assessment={latest}
-        onOpen={() => navigation.navigate('Results', { id: latest.id })}
-      />
-      <MetricCards
-        assessment={latest}
-        previous={findComparable(assessments, latest.id)}
-        testIDPrefix="latest-"
-      />
-    </>
-  ) : (
-    <NoScoreYet />
-  );
+  // A new result is drawn on Results first, and here, underneath, straight after.
+  const shown = useDeferredValue(assessments);
 
   return (
     <Screen toBottomEdge header={<Wordmark />}>
-      <HeroPage hero={hero}>
+      <HeroPage hero={<HomeHero assessments={shown} />}>
         <StartButtons />
         <Stack>
           <MenuRow

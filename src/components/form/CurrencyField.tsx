@@ -6,6 +6,7 @@ import { useWording } from '../../i18n/wording';
 import { colors } from '../../theme';
 import { Choice } from '../Choice';
 import { Row } from '../layout';
+import { useAfterPaint } from '../platform/useAfterPaint';
 import { useLargeText } from '../platform/useLargeText';
 import { Text } from '../Text';
 import { TextBox } from '../TextBox';
@@ -24,6 +25,8 @@ export function CurrencyField({ returnKey }: { returnKey: ReturnKey }) {
       ? describeSymbolProblem(problem, wording)
       : undefined;
 
+  // It comes last in its step, so it can follow a frame later and move nothing.
+  if (!useAfterPaint()) return null;
   return (
     <Field
       name="currencySymbol"

@@ -60,7 +60,7 @@ export function isShown(
   return name === 'currencySymbol' || !isHidden(name, choices);
 }
 
-export function readNumber(name: NumberName, values: FormValues, language: Language): TypedNumber {
+function readNumber(name: NumberName, values: FormValues, language: Language): TypedNumber {
   if (!isShown(name, values)) return { value: 0 };
   return readTypedNumber(values[name], numberRules[name], language, values.currencySymbol.trim());
 }

@@ -6,10 +6,8 @@ import type { Draft } from '../../domain/assessment';
 import { useWording } from '../../i18n/wording';
 import { space } from '../../theme';
 import { Button } from '../Button';
-import { Header } from '../Header';
 import { Column } from '../layout';
 import { useKeyboardOpen } from '../platform/useKeyboardOpen';
-import { Screen } from '../Screen';
 import { BlankCardUseReminder } from './BlankCardUseReminder';
 import { StepPage } from './StepPage';
 import { StepPager } from './StepPager';
@@ -18,16 +16,12 @@ import { useQuestionnaire } from './useQuestionnaire';
 
 export function Questionnaire({ draft, onFinished }: { draft: Draft; onFinished: () => void }) {
   const { t } = useWording();
-  const { form, step, goOnFrom, back, leave } = useQuestionnaire(draft, onFinished);
+  const { form, step, goOnFrom, back } = useQuestionnaire(draft, onFinished);
   const next = () => goOnFrom(step);
   const keyboardOpen = useKeyboardOpen();
-  const close = { label: t('questionnaire.leave'), onPress: leave };
 
   return (
-    <Screen
-      withKeyboard
-      header={<Header title={t('questionnaire.title')} close={close} withSettings />}
-    >
+    <>
       <StepProgress step={step} />
       <FormProvider {...form}>
         <StepPager
@@ -48,7 +42,7 @@ export function Questionnaire({ draft, onFinished }: { draft: Draft; onFinished:
           <Button testID="back" kind="plain" label={t('action.back')} onPress={back} />
         )}
       </Column>
-    </Screen>
+    </>
   );
 }
 

@@ -31,16 +31,11 @@ export function useQuestionnaire(draft: Draft, onFinished: () => void) {
     });
   }
 
-  function leave() {
-    save();
-    navigation.goBack();
-  }
-
   function back() {
     Keyboard.dismiss();
     const previous = steps[steps.indexOf(step) - 1];
     if (previous) setStep(previous);
-    else leave();
+    else navigation.goBack();
   }
 
   // It takes its step, so that it stays the same function and a turn rebuilds no page.
@@ -70,8 +65,9 @@ export function useQuestionnaire(draft: Draft, onFinished: () => void) {
   // After the paint, because a long history makes the write slow.
   useEffect(() => afterPaint(() => saveNow()), [step]);
   useEffect(() => navigation.addListener('blur', () => saveNow()), [navigation]);
+  useEffect(() => navigation.addListener('beforeRemove', () => saveNow()), [navigation]);
   useOnBackground(save);
   useSystemBack(back);
 
-  return { form, step, goOnFrom, back, leave };
+  return { form, step, goOnFrom, back };
 }

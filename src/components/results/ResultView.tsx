@@ -33,7 +33,7 @@ export function ResultView({ assessment, previous }: ResultViewProps) {
   const insights = useInsights(assessment);
   const { result } = assessment;
 
-  // The first view is painted before the long page beneath it is built.
+  // The score is painted before the long page beneath it is built.
   const wholePage = useAfterPaint();
 
   const hero = (
@@ -61,21 +61,23 @@ export function ResultView({ assessment, previous }: ResultViewProps) {
             <Text>{t('results.otherFormula')}</Text>
           </Note>
         )}
-        <Section
-          title={t('radar.title')}
-          caption={`${t('radar.caption')}${previous ? ` ${t('radar.previous')}` : ''}`}
-        >
-          <Radar scores={result} reference={previous?.result} testID="radar" />
-          {wholePage && (
-            <DimensionList
-              assessment={assessment}
-              previous={previous}
-              working={insights?.working}
-            />
-          )}
-        </Section>
-        {wholePage && <Guidance assessment={assessment} insights={insights} />}
-        {wholePage && <ResultActions assessment={assessment} />}
+        {wholePage && (
+          <>
+            <Section
+              title={t('radar.title')}
+              caption={`${t('radar.caption')}${previous ? ` ${t('radar.previous')}` : ''}`}
+            >
+              <Radar scores={result} reference={previous?.result} testID="radar" />
+              <DimensionList
+                assessment={assessment}
+                previous={previous}
+                working={insights?.working}
+              />
+            </Section>
+            <Guidance assessment={assessment} insights={insights} />
+            <ResultActions assessment={assessment} />
+          </>
+        )}
       </HeroPage>
     </Screen>
   );

@@ -20,7 +20,7 @@ export const results = {
   radar: {
     title: 'Five dimensions',
     caption: 'Higher is safer, for debt risk too.',
-    previous: 'Dashed: your previous result.',
+    previous: 'Dashed: last time.',
     description: 'Radar chart, from 0 to 100. {{scores}}.',
     dashed: 'The dashed outline: {{scores}}.',
     change: '{{change}} since last time',
