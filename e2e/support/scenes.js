@@ -1,5 +1,6 @@
 const {
   assessmentOf,
+  cases,
   documentOf,
   draftAt,
   fairProfile,
@@ -12,7 +13,7 @@ const presses =
   (app) =>
     app.press(...ids);
 const atStep = (step, answers = fairProfile.answers) => ({ draft: draftAt(step, answers) });
-const withResults = { assessments: twoAssessments };
+const withResults = { assessments: [assessmentOf(cases[6]), assessmentOf(fairProfile, 2200)] };
 const withEverything = { assessments: historyOf(6), ...atStep(3) };
 const otherFormula = assessmentOf(fairProfile, 0, {
   result: { ...twoAssessments[1].result, formulaVersion: 2 },
