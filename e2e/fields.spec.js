@@ -1,20 +1,14 @@
-const { documentOf, draftAt } = require('./support/documents');
 const { expect, test } = require('./support/test');
 
-async function openStep(app, step, answers) {
-  await app.launch(documentOf({ draft: draftAt(step, answers) }));
-  await app.press('start');
-}
-
 test('a pasted amount is shown as it was understood', async ({ app }) => {
-  await openStep(app, 1, {});
+  await app.openStep(1, {});
   await app.fill({ monthlyIncome: ' € 1.234,50 ', monthlyExpenses: '1000' });
   await expect(app.find('monthlyIncome')).toHaveValue('1,234.50');
   await expect(app.find('readout-monthlyExpenses')).toContainText('$234.50');
 });
 
 test('an ambiguous amount stays as typed, with a one-tap fix', async ({ app }) => {
-  await openStep(app, 1);
+  await app.openStep(1);
   await app.fill({ monthlyIncome: '1.234' });
   await app.press('next');
   await expect(app.find('error-monthlyIncome')).toContainText('could mean 1,234');
@@ -25,7 +19,7 @@ test('an ambiguous amount stays as typed, with a one-tap fix', async ({ app }) =
 });
 
 test('Next works straight from a field with a figure just typed', async ({ app }) => {
-  await openStep(app, 1);
+  await app.openStep(1);
   await app.fill({ monthlyIncome: 'abc' });
   await app.press('next');
   await app.fill({ monthlyIncome: '5000' });
@@ -34,7 +28,7 @@ test('Next works straight from a field with a figure just typed', async ({ app }
 });
 
 test('the first error takes the focus and describes its field', async ({ app }) => {
-  await openStep(app, 2, {});
+  await app.openStep(2, {});
   await app.fill({ monthlyDebtPayments: 0 });
   await app.press('next');
   await expect(app.find('totalDebt')).toBeFocused();
@@ -43,7 +37,7 @@ test('the first error takes the focus and describes its field', async ({ app }) 
 });
 
 test('answers that contradict each other get a note and still pass', async ({ app }) => {
-  await openStep(app, 2);
+  await app.openStep(2);
   await app.fill({ totalDebt: 0 });
   await expect(app.find('note-paymentsWithoutDebt')).toBeVisible();
   await app.press('next');
@@ -51,7 +45,7 @@ test('answers that contradict each other get a note and still pass', async ({ ap
 });
 
 test('the helper works out card use, and stops at the limit', async ({ app }) => {
-  await openStep(app, 2);
+  await app.openStep(2);
   await app.press('card-helper');
   await app.fill({ cardBalance: 620, cardLimit: '1,000' });
   await expect(app.find('utilizationPct')).toHaveValue('62');
@@ -60,7 +54,7 @@ test('the helper works out card use, and stops at the limit', async ({ app }) =>
 });
 
 test('months are worded for the employment type and echoed in years', async ({ app }) => {
-  await openStep(app, 3);
+  await app.openStep(3);
   await app.press('employmentType', 'employmentType-retired');
   await app.fill({ monthsInJob: 26 });
   await expect(app.find('monthsInJob')).toHaveAccessibleName('Months drawing your pension');
@@ -68,7 +62,7 @@ test('months are worded for the employment type and echoed in years', async ({ a
 });
 
 test('a hidden field keeps its text, and is stored as 0', async ({ app }) => {
-  await openStep(app, 4);
+  await app.openStep(4);
   await app.press('hasCreditHistory-no', 'hasCreditHistory-yes');
   await expect(app.find('creditYears')).toHaveValue('6');
   await app.fill({ creditYears: 'many' });
@@ -79,7 +73,7 @@ test('a hidden field keeps its text, and is stored as 0', async ({ app }) => {
 });
 
 test('the currency symbol stands beside each amount, as plain text', async ({ app }) => {
-  await openStep(app, 1);
+  await app.openStep(1);
   await app.press('currencySymbol-S/');
   await expect(app.find('readout-monthlyExpenses')).toContainText('S/ 1,500.00');
   await app.fill({ currencySymbol: '<b>' });
@@ -88,7 +82,7 @@ test('the currency symbol stands beside each amount, as plain text', async ({ ap
 });
 
 test('a language switch in mid-step keeps each value and each mistake', async ({ app }) => {
-  await openStep(app, 2);
+  await app.openStep(2);
   await app.fill({ monthlyDebtPayments: '1,234', totalDebt: '12x', utilizationPct: '12.5' });
   await app.press('open-settings', 'language-es', 'leave');
   await expect(app.find('monthlyDebtPayments')).toHaveValue('1.234,00');
@@ -98,7 +92,7 @@ test('a language switch in mid-step keeps each value and each mistake', async ({
 });
 
 test('a term opens from a field, and Back loses nothing', async ({ app }) => {
-  await openStep(app, 2);
+  await app.openStep(2);
   await app.fill({ totalDebt: '12x' });
   await app.press('term-utilisation');
   await expect(app.find('term-name')).toContainText(/utilisation/i);
@@ -110,7 +104,7 @@ test('the field in use and Next stay in view when a keyboard takes the room', as
   app,
   page,
 }) => {
-  await openStep(app, 2);
+  await app.openStep(2);
   await app.find('utilizationPct').focus();
   await page.setViewportSize({ width: 390, height: 420 });
   await expect(app.find('utilizationPct')).toBeInViewport({ ratio: 1 });

@@ -1,10 +1,8 @@
-const { documentOf, draftAt } = require('./support/documents');
 const { expect, test } = require('./support/test');
 
 /** Turns from step 4 to 5 and on to Results, and counts the positions that things pass through. */
 async function countMovement(app) {
-  await app.launch(documentOf({ draft: draftAt(4) }));
-  await app.press('start');
+  await app.openStep(4);
   await app.page.evaluate(() => {
     window.movement = { pagePositions: new Set(), needleSweeps: 0 };
     addEventListener('animationstart', () => (window.movement.needleSweeps += 1));

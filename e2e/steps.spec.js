@@ -1,14 +1,9 @@
-const { documentOf, draftAt, twoAssessments } = require('./support/documents');
+const { documentOf, draftAt, twoAssessments, workedExample } = require('./support/documents');
 const { expect, test } = require('./support/test');
-
-async function openStep(app, step, answers) {
-  await app.launch(documentOf({ draft: draftAt(step, answers) }));
-  await app.press('start');
-}
 
 test.describe('swipes', () => {
   test('turn the page both ways and keep the answers', async ({ app }) => {
-    await openStep(app, 1);
+    await app.openStep(1);
     await app.fill({ monthlyIncome: 4100 });
     await app.swipe('pager', 'left');
     await app.expectStep(2);
@@ -20,14 +15,14 @@ test.describe('swipes', () => {
   });
 
   test('on an invalid step show its errors and spring back', async ({ app }) => {
-    await openStep(app, 1, {});
+    await app.openStep(1, {});
     await app.swipe('pager', 'left');
     await expect(app.find('error-monthlyIncome')).toBeInViewport({ ratio: 1 });
     await app.expectStep(1);
   });
 
   test('back from step 1 leave and keep the draft', async ({ app }) => {
-    await openStep(app, 1, {});
+    await app.openStep(1, {});
     await app.fill({ monthlyIncome: 4100 });
     await app.swipe('pager', 'right');
     await expect(app.button('Resume draft')).toBeVisible();
@@ -35,14 +30,14 @@ test.describe('swipes', () => {
   });
 
   test('forward from step 5 show the result', async ({ app }) => {
-    await openStep(app, 5);
+    await app.openStep(5);
     await app.swipe('pager', 'left');
     await expect(app.find('score')).toHaveText('749');
   });
 
   test('up and down scroll the step and turn nothing', async ({ app, page }) => {
     await page.setViewportSize({ width: 320, height: 568 });
-    await openStep(app, 2);
+    await app.openStep(2);
     await app.touch(await app.pointOn('pager'), { across: -30, down: -160 });
     await expect(page.getByText('What do you owe?')).not.toBeInViewport();
     await app.expectStep(2);
@@ -76,7 +71,7 @@ test('a double tap on "I understand" opens Home and nothing on it', async ({ app
 });
 
 test('a reload at each step resumes there, with every answer', async ({ app, page }) => {
-  await openStep(app, 1);
+  await app.openStep(1);
   for (const step of [1, 2, 3, 4, 5]) {
     await app.expectStep(step);
     await page.reload();
@@ -88,7 +83,7 @@ test('a reload at each step resumes there, with every answer', async ({ app, pag
 });
 
 test('a reload in mid-step keeps what was typed', async ({ app, page }) => {
-  await openStep(app, 2, {});
+  await app.openStep(2, {});
   await app.fill({ totalDebt: 777 });
   await page.reload();
   await app.press('start');
@@ -102,4 +97,31 @@ test('starting over a draft asks: resume, discard or cancel', async ({ app }) =>
   await app.press('leave', 'open-latest', 'retake', 'confirm');
   await app.expectStep(1);
   await app.expectStored().toMatchObject({ draft: { answers: twoAssessments[1].answers } });
+});
+
+test('steps out of sight take up a new income, symbol and language', async ({ app }) => {
+  await app.openStep(2);
+  await app.press('back', 'currencySymbol-€');
+  await app.fill({ monthlyIncome: 6000, monthlyExpenses: 3000 });
+  await app.press('next');
+  await expect(app.find('readout-monthlyDebtPayments')).toContainText(
+    '10%Left each month€2,400.00',
+  );
+  await app.press('open-settings', 'language-es', 'leave', 'back');
+  await expect(app.find('monthlyIncome')).toHaveValue('6.000,00');
+  await app.press('next', 'next', 'next', 'next');
+  await expect(app.find('liquidSavings')).toHaveValue('2.000,00');
+  await app.press('next');
+  await app.expectStored().toHaveProperty('assessments.0.answers', {
+    ...workedExample.answers,
+    monthlyIncome: 6000,
+    monthlyExpenses: 3000,
+  });
+});
+
+test('"See results" returns to an earlier step that has lost an answer', async ({ app }) => {
+  await app.openStep(5, { ...workedExample.answers, totalDebt: undefined });
+  await app.press('next');
+  await app.expectStep(2);
+  await expect(app.find('error-totalDebt')).toHaveText('Enter 0 if none');
 });

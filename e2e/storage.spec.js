@@ -55,8 +55,7 @@ test('a failed read overwrites nothing, and Retry opens the data', async ({ app,
 });
 
 test('a failed write shows the toast, and the next change saves it all', async ({ app, page }) => {
-  await app.launch(documentOf({ draft: draftAt(5) }));
-  await app.press('start');
+  await app.openStep(5);
   await app.breakStorage('setItem');
   await app.press('next');
   await expect(

@@ -1,5 +1,5 @@
 const { expect } = require('@playwright/test');
-const { storageKey, workedExample } = require('./documents');
+const { documentOf, draftAt, storageKey, workedExample } = require('./documents');
 
 const middleOf = ({ x, y, width, height }) => ({ x: x + width / 2, y: y + height / 2 });
 
@@ -66,6 +66,12 @@ class App {
       await page();
       await this.press('next');
     }
+  }
+
+  /** Resumes a stored draft, which holds the worked example unless `answers` are given. */
+  async openStep(step, answers) {
+    await this.launch(documentOf({ draft: draftAt(step, answers) }));
+    await this.press('start');
   }
 
   expectStep(step) {

@@ -1,7 +1,5 @@
 import { Gone } from '../components/Gone';
-import { Header } from '../components/Header';
 import { Questionnaire } from '../components/questionnaire/Questionnaire';
-import { Screen } from '../components/Screen';
 import { useWording } from '../i18n/wording';
 import type { ScreenProps } from '../navigation/routes';
 import { useAppStore, useStored } from '../store/storeContext';
@@ -13,21 +11,10 @@ export function QuestionnaireScreen({ navigation }: ScreenProps<'Questionnaire'>
   const { draft } = useAppStore().state.getState().data;
   if (!draft) return <Gone title={t('questionnaire.title')} message={t('draft.gone')} />;
   return (
-    <Screen
-      withKeyboard
-      header={
-        <Header
-          title={t('questionnaire.title')}
-          closeLabel={t('questionnaire.leave')}
-          withSettings
-        />
-      }
-    >
-      <Questionnaire
-        key={key}
-        draft={draft}
-        onFinished={() => navigation.replace('Results', { id: draft.id })}
-      />
-    </Screen>
+    <Questionnaire
+      key={key}
+      draft={draft}
+      onFinished={() => navigation.replace('Results', { id: draft.id })}
+    />
   );
 }

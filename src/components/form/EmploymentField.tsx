@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     borderRadius: radius.field - space.hair,
     paddingHorizontal: space.md - space.hair,
+    paddingVertical: space.xs,
   },
   text: { ...typeScale.input, color: colors.text },
   placeholder: { color: colors.secondaryText },

@@ -1,4 +1,5 @@
 import Info from 'lucide-react-native/icons/info';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { nameOfTerm } from '../../data/glossary';
@@ -7,7 +8,7 @@ import { IconButton } from '../IconButton';
 import { useOpenTerm } from './useOpenTerm';
 
 /** The small "i" beside a label. */
-export function TermButton({ id }: { id: string }) {
+export const TermButton = memo(function TermButton({ id }: { id: string }) {
   const { t, language } = useWording();
   return (
     <IconButton
@@ -19,7 +20,7 @@ export function TermButton({ id }: { id: string }) {
       style={styles.button}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   // A full touch target that takes no more room than its label's line.

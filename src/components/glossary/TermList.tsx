@@ -12,6 +12,10 @@ import { TermRow } from './TermRow';
 // Or the list would follow its first row down, past closer matches.
 const fromTheTop = { disabled: true };
 
+// The same functions each time, so that a search redraws only the rows that changed.
+const idOf = ({ id }: GlossaryTerm) => id;
+const renderRow = ({ item }: { item: GlossaryTerm }) => <TermRow term={item} />;
+
 export function TermList({ query, onClear }: { query: string; onClear: () => void }) {
   const { t, language } = useWording();
   const search = useMemo(() => createSearch(language), [language]);
@@ -25,8 +29,8 @@ export function TermList({ query, onClear }: { query: string; onClear: () => voi
       ref={list}
       testID="glossary-list"
       data={terms}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <TermRow id={item.id} text={item.term[language]} />}
+      keyExtractor={idOf}
+      renderItem={renderRow}
       ListEmptyComponent={
         <EmptyState title={t('glossary.noMatch')}>
           <Button kind="secondary" label={t('glossary.showAll')} onPress={onClear} />

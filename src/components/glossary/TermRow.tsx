@@ -1,8 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { splitTerm } from '../../data/glossary';
+import type { GlossaryTerm } from '../../data/glossary/term';
+import { useWording } from '../../i18n/wording';
 import { colors, space } from '../../theme';
 import { fill } from '../layout';
 import { Tappable } from '../Tappable';
@@ -11,14 +12,15 @@ import { useOpenTerm } from './useOpenTerm';
 
 const chevron = <ChevronRight size={18} color={colors.secondaryText} />;
 
-export const TermRow = memo(function TermRow({ id, text }: { id: string; text: string }) {
+export function TermRow({ term }: { term: GlossaryTerm }) {
+  const text = term.term[useWording().language];
   const { name, otherNames } = splitTerm(text);
   return (
     <Tappable
       leadsAway
       testID="glossary-row"
       aria-label={text}
-      onPress={useOpenTerm(id)}
+      onPress={useOpenTerm(term.id)}
       style={styles.row}
     >
       <View style={fill}>
@@ -32,7 +34,7 @@ export const TermRow = memo(function TermRow({ id, text }: { id: string; text: s
       {chevron}
     </Tappable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {

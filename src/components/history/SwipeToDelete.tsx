@@ -20,24 +20,28 @@ const renderBin = () => (
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
   const row = useRef<SwipeableMethods>(null);
   const swiping = useRef(false);
+  // A cancelled swipe never reports its close, so a new press ends it too.
+  const endSwipe = () => {
+    swiping.current = false;
+  };
   return (
     <Swipeable
       ref={row}
       renderRightActions={renderBin}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => {
-        // A phone cancels the press itself, and a cancelled swipe never reports its close.
+        // A phone cancels the press itself.
         swiping.current = Platform.OS === 'web';
       }}
       onSwipeableWillOpen={() => {
         onDelete();
         row.current?.close();
       }}
-      onSwipeableClose={() => {
-        swiping.current = false;
-      }}
+      onSwipeableClose={endSwipe}
     >
-      {children((action) => () => !swiping.current && action())}
+      <View onPointerDown={endSwipe}>
+        {children((action) => () => !swiping.current && action())}
+      </View>
     </Swipeable>
   );
 }

@@ -15,6 +15,8 @@ interface MoveCheckboxProps {
   onToggle: (move: Move) => void;
 }
 
+const tick = <Check size={18} color={colors.text} />;
+
 export const MoveCheckbox = memo(function MoveCheckbox(props: MoveCheckboxProps) {
   const { move, text, ticked, onToggle } = props;
   return (
@@ -26,7 +28,7 @@ export const MoveCheckbox = memo(function MoveCheckbox(props: MoveCheckboxProps)
       style={[styles.row, ticked && styles.tickedRow]}
     >
       <View style={[styles.box, ticked && styles.tickedBox]}>
-        {ticked && <Check size={18} color={colors.text} />}
+        <View style={!ticked && styles.unseen}>{tick}</View>
       </View>
       <MoveLine {...text.move(move)} onLight={ticked} />
     </Tappable>
@@ -54,5 +56,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: 24,
   },
+  unseen: { opacity: 0 },
   tickedBox: { backgroundColor: colors.textOnLight, borderColor: colors.textOnLight },
 });
