@@ -1,17 +1,13 @@
 import { FormProvider } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { steps } from '../../domain/answers';
 import type { Draft } from '../../domain/assessment';
-import { useWording } from '../../i18n/wording';
-import { space } from '../../theme';
-import { Button } from '../Button';
-import { Column } from '../layout';
-import { useKeyboardOpen } from '../platform/useKeyboardOpen';
 import { BlankCardUseReminder } from './BlankCardUseReminder';
+import { StepButtons } from './StepButtons';
 import { StepPage } from './StepPage';
 import { StepPager } from './StepPager';
 import { StepProgress } from './StepProgress';
+import { OnCurrentStepContext } from './StepQuestion';
 import { useQuestionnaire } from './useQuestionnaire';
 
 export interface StepsProps {
@@ -20,11 +16,7 @@ export interface StepsProps {
 }
 
 export function Steps({ draft, onFinished }: StepsProps) {
-  const { t } = useWording();
-  const { form, step, goOnFrom, back } = useQuestionnaire(draft, onFinished);
-  const next = () => goOnFrom(step);
-  const keyboardOpen = useKeyboardOpen();
-
+  const { form, step, goOnFrom, next, back } = useQuestionnaire(draft, onFinished);
   return (
     <>
       <StepProgress step={step} />
@@ -33,24 +25,15 @@ export function Steps({ draft, onFinished }: StepsProps) {
           step={step}
           onNext={next}
           onBack={back}
-          renderStep={(page) => <StepPage step={page} current={page === step} onDone={goOnFrom} />}
+          renderStep={(page) => (
+            <OnCurrentStepContext value={page === step}>
+              <StepPage step={page} onDone={goOnFrom} />
+            </OnCurrentStepContext>
+          )}
         />
         {step === 2 && <BlankCardUseReminder />}
       </FormProvider>
-      <Column gap="hair" style={styles.actions}>
-        <Button
-          testID="next"
-          label={t(step === steps.length ? 'questionnaire.finish' : 'questionnaire.next')}
-          onPress={next}
-        />
-        {!keyboardOpen && (
-          <Button testID="back" kind="plain" label={t('action.back')} onPress={back} />
-        )}
-      </Column>
+      <StepButtons lastStep={step === steps.length} onNext={next} onBack={back} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { paddingVertical: space.sm },
-});

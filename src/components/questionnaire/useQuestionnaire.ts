@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { steps, type Step } from '../../domain/answers';
 import type { Draft } from '../../domain/assessment';
@@ -31,35 +32,34 @@ export function useQuestionnaire(draft: Draft, onFinished: () => void) {
     });
   }
 
-  function back() {
+  // These three stay the same functions, so that a turn redraws no page and no button.
+  const back = useLatestCallback(() => {
     Keyboard.dismiss();
     const previous = steps[steps.indexOf(step) - 1];
     if (previous) setStep(previous);
     else navigation.goBack();
-  }
+  });
 
-  // It takes its step, so that it stays the same function and a turn rebuilds no page.
-  const goOnFrom = useCallback(
-    (from: Step) => {
-      const values = getValues();
-      const unfinished = (candidate: Step) =>
-        fieldsOf(candidate).some((name) => findProblem(name, values, language));
-      if (unfinished(from)) return void trigger(fieldsOf(from), { shouldFocus: true });
-      Keyboard.dismiss();
+  // It takes its step, so that a second Return in the page being left turns no further.
+  const goOnFrom = useLatestCallback((from: Step) => {
+    const values = getValues();
+    const unfinished = (candidate: Step) =>
+      fieldsOf(candidate).some((name) => findProblem(name, values, language));
+    if (unfinished(from)) return void trigger(fieldsOf(from), { shouldFocus: true });
+    Keyboard.dismiss();
 
-      // From the last step, an earlier one that has lost an answer comes first.
-      const following = steps[steps.indexOf(from) + 1] ?? steps.find(unfinished);
-      if (following) {
-        if (following < from) void trigger(fieldsOf(following));
-        return setStep(following);
-      }
-      const answers = readAnswers(values, language);
-      if (!areComplete(answers)) return;
-      completeDraft(draft.id, answers, values.currencySymbol.trim());
-      onFinished();
-    },
-    [getValues, trigger, language, completeDraft, draft.id, onFinished],
-  );
+    // From the last step, an earlier one that has lost an answer comes first.
+    const following = steps[steps.indexOf(from) + 1] ?? steps.find(unfinished);
+    if (following) {
+      if (following < from) void trigger(fieldsOf(following));
+      return setStep(following);
+    }
+    const answers = readAnswers(values, language);
+    if (!areComplete(answers)) return;
+    completeDraft(draft.id, answers, values.currencySymbol.trim());
+    onFinished();
+  });
+  const next = useLatestCallback(() => goOnFrom(step));
 
   const saveNow = useEffectEvent(save);
   // After the paint, because a long history makes the write slow.
@@ -69,5 +69,5 @@ export function useQuestionnaire(draft: Draft, onFinished: () => void) {
   useOnBackground(save);
   useSystemBack(back);
 
-  return { form, step, goOnFrom, back };
+  return { form, step, goOnFrom, next, back };
 }

@@ -1,0 +1,22 @@
+import { createContext, use } from 'react';
+
+import type { Step } from '../../domain/answers';
+import { useWording } from '../../i18n/wording';
+import { FocusedHeading } from '../FocusedHeading';
+
+/** Whether this page is the current one. A context, so that a turn redraws only its heading. */
+export const OnCurrentStepContext = createContext(false);
+
+export function StepQuestion({ step }: { step: Step }) {
+  const { t } = useWording();
+  const question = t(`steps.step${step}.question`);
+  return (
+    <FocusedHeading
+      active={use(OnCurrentStepContext)}
+      variant="question"
+      aria-label={`${t('questionnaire.progress', { step })}. ${question}`}
+    >
+      {question}
+    </FocusedHeading>
+  );
+}
