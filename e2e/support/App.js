@@ -123,6 +123,17 @@ class App {
     }, methods);
   }
 
+  /** Replaces what is stored and tells this tab, as a write from another tab does. */
+  writeFromOutside(text) {
+    return this.page.evaluate(
+      ([key, value]) => {
+        localStorage.setItem(key, value);
+        dispatchEvent(new StorageEvent('storage', { key }));
+      },
+      [storageKey, text],
+    );
+  }
+
   /** Everything that the site has in the browser's storage. */
   rawStorage() {
     return this.page.evaluate(() => Object.values(localStorage).join(''));

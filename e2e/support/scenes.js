@@ -12,6 +12,11 @@ const presses =
   (...ids) =>
   (app) =>
     app.press(...ids);
+const emptiedAfter = (id, opened) => async (app, language) => {
+  await app.press(id);
+  await app.find(opened).waitFor();
+  await app.writeFromOutside(JSON.stringify(documentOf({ language })));
+};
 const atStep = (step, answers = fairProfile.answers) => ({ draft: draftAt(step, answers) });
 const withResults = { assessments: [assessmentOf(cases[6]), assessmentOf(fairProfile, 2200)] };
 const withEverything = { assessments: historyOf(6), ...atStep(3) };
@@ -62,6 +67,11 @@ const scenes = {
     ),
     shows: 'term-apr',
   },
+  'results, top band in deficit': {
+    stored: { assessments: [assessmentOf(cases[7])] },
+    reach: presses('open-latest'),
+    shows: 'stay',
+  },
   'results, another formula': {
     stored: { assessments: [otherFormula] },
     reach: presses('open-latest'),
@@ -105,6 +115,27 @@ const scenes = {
   'delete all dialog': { reach: presses('open-settings', 'delete-all'), shows: 'confirm' },
   'disclaimer, again': { reach: presses('open-settings', 'view-disclaimer'), shows: 'accept' },
   'damaged data': { stored: { assessments: [twoAssessments[0], null] }, shows: 'notice' },
+  'corrupt data': {
+    async reach(app) {
+      await app.find('start').waitFor();
+      await app.writeFromOutside('{');
+    },
+    shows: 'notice',
+  },
+  'unreadable data': {
+    async reach(app) {
+      await app.find('start').waitFor();
+      await app.breakStorage('getItem');
+      await app.writeFromOutside('{');
+    },
+    shows: 'retry',
+  },
+  'result gone': {
+    stored: withResults,
+    reach: emptiedAfter('open-latest', 'done'),
+    shows: 'go-home',
+  },
+  'draft gone': { stored: atStep(2), reach: emptiedAfter('start', 'totalDebt'), shows: 'go-home' },
   'newer data': { version: 2, shows: 'retry' },
   'failed delete': {
     stored: withResults,
@@ -112,6 +143,14 @@ const scenes = {
       await app.press('open-history');
       await app.breakStorage('setItem');
       await app.press('history-delete', 'confirm');
+    },
+    shows: 'deletion-notice',
+  },
+  'failed delete all': {
+    async reach(app) {
+      await app.press('open-settings');
+      await app.breakStorage('setItem', 'removeItem');
+      await app.press('delete-all', 'confirm');
     },
     shows: 'deletion-notice',
   },

@@ -14,6 +14,7 @@ export function Gone({ title, message }: { title: string; message: string }) {
     <Screen header={<Header title={title} />}>
       <EmptyState title={message}>
         <Button
+          testID="go-home"
           label={t('action.goHome')}
           onPress={() => navigation.dispatch(StackActions.popToTop())}
         />
